@@ -1,7 +1,8 @@
 /** Every way in which a call to a host can fail. A failure never holds a secret. */
 export type Failure =
-  | { kind: 'unreachable' }
-  | { kind: 'certificate' }
+  /** `elsewhere` marks an address outside the base, such as a log store, which says nothing of the host. */
+  | { kind: 'unreachable'; timedOut?: true; elsewhere?: true }
+  | { kind: 'certificate'; elsewhere?: true }
   | { kind: 'unauthorized' }
   /** The host was saved with a token that the keychain no longer has. */
   | { kind: 'tokenLost' }

@@ -31,5 +31,8 @@ const linePointSchema = z.object({ side: z.enum(['old', 'new']), line: z.number(
 export type LinePoint = z.infer<typeof linePointSchema>;
 
 /** One line, or with `start` a range that ends at it. */
-export const lineRangeSchema = linePointSchema.extend({ path: z.string(), start: linePointSchema.nullable() });
+export const lineRangeSchema = linePointSchema.extend({
+  path: z.string(),
+  start: linePointSchema.nullable(),
+});
 export type LineRange = z.infer<typeof lineRangeSchema>;

@@ -45,7 +45,9 @@ export function mergeBlockersOf(pull: PullRequest, rules?: MergeRules, reviews?:
   const blockers: MergeBlocker[] = basic ? [{ kind: basic }] : [];
   if (!rules || !reviews) return blockers;
 
-  const approvals = standingVerdicts(reviews).filter(({ state, official }) => official && state === 'approved');
+  const approvals = standingVerdicts(reviews).filter(
+    ({ state, official }) => official && state === 'approved',
+  );
   const missing = rules.requiredApprovals - approvals.length;
   if (rules.unmetChecks.length > 0) blockers.push({ kind: 'checks', names: rules.unmetChecks });
   if (missing > 0) blockers.push({ kind: 'approvals', count: missing });

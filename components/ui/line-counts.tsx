@@ -1,0 +1,10 @@
+import { Text } from './text';
+
+export function LineCounts({ additions, deletions }: { additions: number; deletions: number }) {
+  return (
+    <Text size="code" color="success">
+      {`+${additions} `}
+      <Text size="code" color="danger">{`-${deletions}`}</Text>
+    </Text>
+  );
+}

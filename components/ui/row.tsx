@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface RowProps extends Omit<TouchableProps, 'children' | 'className'> {
+  detail?: string;
+  icon?: LucideIcon;
+  end?: ReactNode;
+}
+
+/** A line in a menu or a settings card. */
+export function Row({ detail, icon, end, ...props }: RowProps) {
+  return (
+    <Touchable
+      accessibilityHint={detail}
+      {...props}
+      className="min-h-[52px] flex-row items-center gap-3 px-4 py-2.5"
+    >
+      {icon && <Icon icon={icon} color="muted" />}
+      <View className="flex-1">
+        <Text face="medium">{props.label}</Text>
+        {detail ? (
+          <Text size="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {end}
+    </Touchable>
+  );
+}
+
+export function ChoiceRow({ isChosen, ...props }: RowProps & { isChosen: boolean }) {
+  return (
+    <Row
+      role="radio"
+      aria-checked={isChosen}
+      end={isChosen && <Icon icon={Check} color="accent" />}
+      {...props}
+    />
+  );
+}
+
+/** The whole row is the switch, which makes one large target and one stop for a screen reader. */
+export function SwitchRow({
+  value,
+  onChange,
+  ...props
+}: RowProps & { value: boolean; onChange(value: boolean): void }) {
+  const track = (
+    <View className={`h-7 w-12 rounded-full p-0.5 ${value ? 'items-end bg-accent' : 'items-start bg-muted'}`}>
+      <View className="h-6 w-6 rounded-full bg-surface" />
+    </View>
+  );
+  return <Row role="switch" aria-checked={value} onPress={() => onChange(!value)} end={track} {...props} />;
+}

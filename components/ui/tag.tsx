@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { Text } from './text';
+
+export const TONES = {
+  neutral: { box: 'bg-sunken', color: 'muted' },
+  accent: { box: 'bg-accent-soft', color: 'accent' },
+  success: { box: 'bg-success-soft', color: 'success' },
+  danger: { box: 'bg-danger-soft', color: 'danger' },
+  pending: { box: 'bg-pending-soft', color: 'pending' },
+  merged: { box: 'bg-merged', color: 'on-accent' },
+} as const;
+export type Tone = keyof typeof TONES;
+
+export const VERDICT_TONES = {
+  approved: 'success',
+  changes_requested: 'danger',
+  commented: 'neutral',
+  dismissed: 'neutral',
+} as const;
+
+export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+  const { box, color } = TONES[tone];
+  return (
+    <View className={`shrink rounded-tag px-2 py-0.5 ${box}`}>
+      <Text size="caption" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}

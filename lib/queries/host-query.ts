@@ -1,0 +1,72 @@
+import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import type * as z from 'zod';
+import type { Connection } from '../connections/connection';
+import type { Priority } from '../connections/gate';
+import type { HostClient } from '../hosts/client';
+import { cache } from '../storage/cache';
+import type { HostKey } from './keys';
+import { useRuntime, type Runtime } from './runtime';
+
+const FRESH_MS = 20_000;
+/** The device's cache has it after that, so memory does not grow with each pull request opened. */
+const IN_MEMORY_MS = 2 * 60_000;
+
+export interface HostRead<T> {
+  key: HostKey;
+  read(
+    client: HostClient,
+    more: { connection: Connection; signal: AbortSignal; runtime: Runtime },
+  ): Promise<T>;
+  /** With a schema, the answer is kept on the device and shown while the next is fetched, or offline. */
+  schema?: z.ZodType<T>;
+  freshFor?: number;
+  /** An answer from before a restart is normally fetched again, however recent. */
+  staysFreshOnDevice?: boolean;
+}
+
+const cacheIdOf = (key: HostKey) => key.join('/');
+
+/** Shows what the device has kept, when memory has nothing. */
+export async function restore<T>(
+  { queryClient }: Runtime,
+  key: HostKey,
+  schema: z.ZodType<T>,
+  connection: Connection,
+) {
+  if (queryClient.getQueryData(key) !== undefined) return undefined;
+  const saved = await cache.read(cacheIdOf(key), schema);
+  if (!saved || connection.isClosed() || queryClient.getQueryData(key) !== undefined) return undefined;
+  queryClient.setQueryData(key, saved.value, { updatedAt: saved.savedAt });
+  return saved;
+}
+
+export function keepOnDevice(key: HostKey, value: unknown, connection: Connection): void {
+  if (!connection.isClosed()) void cache.write(cacheIdOf(key), value);
+}
+
+export function hostQuery<T>(runtime: Runtime, hostRead: HostRead<T>, priority: Priority = 'tap') {
+  const { key, read, schema, freshFor = FRESH_MS, staysFreshOnDevice } = hostRead;
+  return queryOptions<T, Error, T, HostKey>({
+    queryKey: key,
+    staleTime: freshFor,
+    gcTime: IN_MEMORY_MS,
+    async queryFn({ signal }) {
+      const connection = runtime.connections.of(key[0]);
+      const saved = schema && (await restore(runtime, key, schema, connection));
+      if (saved && staysFreshOnDevice && Date.now() - saved.savedAt < freshFor) return saved.value;
+      const value = await read(connection.client({ signal, priority }), { connection, signal, runtime });
+      if (schema) keepOnDevice(key, value, connection);
+      return value;
+    },
+  });
+}
+
+export type HostQueryOptions<T> = { priority?: Priority } & Pick<
+  UseQueryOptions<T, Error, T, HostKey>,
+  'enabled' | 'gcTime' | 'refetchInterval' | 'structuralSharing'
+>;
+
+/** After a failed refresh the result has both `data` and `error`: draw the data. */
+export function useHostQuery<T>(hostRead: HostRead<T>, { priority, ...options }: HostQueryOptions<T> = {}) {
+  return useQuery({ ...hostQuery(useRuntime(), hostRead, priority), ...options });
+}

@@ -1,0 +1,96 @@
+import * as z from 'zod';
+import { HostError } from '../http/failure';
+import { checkListSchema, isRunning, type CheckList } from '../model/check';
+import { fileDiffSchema, type FileDiff } from '../model/diff';
+import { mergeRulesSchema, type MergeRules } from '../model/merge';
+import { pullRequestSchema, refOf, type PullRef, type PullRequest } from '../model/pull';
+import { reviewsSchema, type Reviews } from '../model/review';
+import { threadItemSchema, type ThreadItem } from '../model/thread';
+import { hostQuery, useHostQuery, type HostQueryOptions, type HostRead } from './host-query';
+import { keys } from './keys';
+import { useRuntime, type Runtime } from './runtime';
+
+const CHECKS_POLL_MS = 10_000;
+/** A head's diff changes only in the rare case that its base takes in some of its commits. */
+const FILES_FRESH_MS = 60 * 60_000;
+
+const threadSchema = z.array(threadItemSchema);
+const filesSchema = z.array(fileDiffSchema);
+
+type PullHead = PullRef & Pick<PullRequest, 'headSha'>;
+
+export const detailRead = (ref: PullRef): HostRead<PullRequest> => ({
+  key: keys.detail(ref),
+  schema: pullRequestSchema,
+  read: (client) => client.getPull(refOf(ref)),
+});
+
+export const reviewsRead = (ref: PullRef): HostRead<Reviews> => ({
+  key: keys.reviews(ref),
+  schema: reviewsSchema,
+  read: (client) => client.listReviews(ref),
+});
+
+export const threadRead = (ref: PullRef): HostRead<ThreadItem[]> => ({
+  key: keys.thread(ref),
+  schema: threadSchema,
+  read: (client) => client.listThread(ref),
+});
+
+export const checksRead = (pull: PullHead): HostRead<CheckList> => ({
+  key: keys.checks(pull),
+  schema: checkListSchema,
+  read: (client) => client.listChecks(pull, pull.headSha),
+});
+
+export const mergeRulesRead = (pull: PullRequest): HostRead<MergeRules> => ({
+  key: keys.mergeRules(pull),
+  schema: mergeRulesSchema,
+  read: (client) => client.getMergeRules(pull),
+});
+
+export const filesRead = (pull: PullRequest): HostRead<FileDiff[]> => ({
+  key: keys.files(pull),
+  schema: filesSchema,
+  freshFor: FILES_FRESH_MS,
+  staysFreshOnDevice: true,
+  async read(client, { runtime }) {
+    // Hosts serve the newest head's diff. Under an older head's name it would put comments on wrong lines.
+    const [files, latest] = await Promise.all([client.listFiles(pull), client.getPull(refOf(pull))]);
+    if (latest.headSha === pull.headSha) return files;
+    runtime.queryClient.setQueryData(keys.detail(pull), latest);
+    throw new HostError({ kind: 'headMoved', message: '' });
+  },
+});
+
+/** Asks the host now, whatever memory holds. */
+export const readAnew = <T>(runtime: Runtime, hostRead: HostRead<T>): Promise<T> =>
+  runtime.queryClient.fetchQuery({ ...hostQuery(runtime, hostRead), staleTime: 0 });
+
+export const useReviews = (ref: PullRef) => useHostQuery(reviewsRead(ref));
+export const useThread = (ref: PullRef) => useHostQuery(threadRead(ref));
+export const useFiles = (pull: PullRequest) => useHostQuery(filesRead(pull));
+
+/** With `poll`, reads again for as long as a check is running. */
+export const useChecks = (
+  pull: PullHead,
+  { poll, ...options }: HostQueryOptions<CheckList> & { poll?: boolean } = {},
+) =>
+  useHostQuery(checksRead(pull), {
+    ...options,
+    refetchInterval: ({ state }) => (poll && state.data?.checks.some(isRunning) ? CHECKS_POLL_MS : false),
+  });
+
+const CHANGEABLE: unknown[] = ['detail', 'reviews', 'thread', 'checks', 'mergeRules'];
+
+/** Reads again what can change without a push, and whatever failed. Diffs and logs are left alone. */
+export const refreshPull = ({ queryClient }: Runtime, ref: PullRef): Promise<void> =>
+  queryClient.invalidateQueries({
+    queryKey: keys.pull(ref),
+    predicate: ({ queryKey, state }) => CHANGEABLE.includes(queryKey.at(-1)) || state.status === 'error',
+  });
+
+export function useRefreshPull(ref: PullRef): () => Promise<void> {
+  const runtime = useRuntime();
+  return () => refreshPull(runtime, ref);
+}

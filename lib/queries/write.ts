@@ -1,0 +1,80 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import type { HostClient } from '../hosts/client';
+import { failureOf, type Failure } from '../http/failure';
+import { pullKey, type PullRef } from '../model/pull';
+import { unanswered } from '../storage/unanswered';
+import { hostQuery, type HostRead } from './host-query';
+import { readAnew, refreshPull } from './pull-reads';
+import { useRuntime, type Runtime } from './runtime';
+
+interface Write<Input, Evidence> {
+  name: string;
+  send(client: HostClient, input: Input, evidence: Evidence): Promise<unknown>;
+  /** Where the write shows once it has arrived. */
+  evidence: HostRead<Evidence>;
+  /** The ids of whatever in the evidence looks like this write. */
+  traces(evidence: Evidence, input: Input, login: string | null): string[];
+  /** Runs when the write has arrived, even if its screen has closed meanwhile. */
+  onSent?(input: Input): void;
+}
+
+const mayHaveArrived = (failure: Failure) =>
+  failure.kind === 'refused'
+    ? failure.status >= 500
+    : ['unreachable', 'badReply', 'cancelled'].includes(failure.kind);
+
+async function sendOnce<Input, Evidence>(
+  runtime: Runtime,
+  ref: PullRef,
+  write: Write<Input, Evidence>,
+  input: Input,
+) {
+  const { host, client, isClosed } = runtime.connections.of(ref.hostId);
+  const id = `${pullKey(ref)}/${write.name}`;
+  const content = JSON.stringify(input);
+  const earlier = unanswered.get(id);
+  const isRetry = earlier?.content === content;
+
+  const evidence = await (isRetry
+    ? readAnew(runtime, write.evidence)
+    : runtime.queryClient.ensureQueryData(hostQuery(runtime, write.evidence)));
+  const traces = write.traces(evidence, input, host.login);
+  if (!isRetry || traces.every((trace) => earlier.before.includes(trace))) {
+    // Stored first, so that a retry after a crash also reads before it sends.
+    if (!isClosed()) await unanswered.set(id, { content, before: traces });
+    await write.send(client(), input, evidence).catch((error: unknown) => {
+      if (!mayHaveArrived(failureOf(error))) void unanswered.remove(id);
+      throw error;
+    });
+  }
+  write.onSent?.(input);
+  await unanswered.remove(id);
+}
+
+export interface Writer<Input> {
+  /** Resolves to whether it arrived. A call made while another is under way sends nothing. */
+  send(input: Input): Promise<boolean>;
+  isSending: boolean;
+  failure: Failure | null;
+}
+
+/** A write that is never repeated blindly. The pull request is read again after it, whatever the outcome. */
+export function useWrite<Input, Evidence>(ref: PullRef, write: Write<Input, Evidence>): Writer<Input> {
+  const runtime = useRuntime();
+  const mutationKey = [pullKey(ref), write.name];
+  const { mutateAsync, error } = useMutation({
+    mutationKey,
+    mutationFn: (input: Input) => sendOnce(runtime, ref, write, input),
+    onSettled: () => void refreshPull(runtime, ref),
+  });
+  return {
+    send: async (input) =>
+      runtime.queryClient.isMutating({ mutationKey }) === 0 &&
+      mutateAsync(input).then(
+        () => true,
+        () => false,
+      ),
+    isSending: useIsMutating({ mutationKey }) > 0,
+    failure: error && failureOf(error),
+  };
+}

@@ -1,0 +1,19 @@
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { createRuntime, RuntimeContext } from './lib/queries/runtime';
+import type { Services } from './lib/services';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+/** Mounts the app on the services that the entry point hands in. */
+export function start(services: Services): void {
+  const runtime = createRuntime(services);
+  registerRootComponent(function Pullfinch() {
+    return (
+      <RuntimeContext value={runtime}>
+        <ExpoRoot context={routes} />
+      </RuntimeContext>
+    );
+  });
+}
