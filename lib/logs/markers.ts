@@ -1,0 +1,44 @@
+import { isEchoedScript, plainLine } from './line';
+import { linesWith, rawLineAt, type Span } from './scan';
+
+/** A line that a runner writes. `clue` finds candidates quickly, and `line` confirms one. */
+export interface Marker {
+  clue: string;
+  line: RegExp;
+}
+
+export const ERROR_MARKERS: Marker[] = [
+  // GitHub's runner
+  { clue: '##[error]', line: /^##\[error\](?!Process completed with exit code 0\b)/ },
+  { clue: 'with exit code', line: /^(?:Error: )?Process completed with exit code (?!0\b)-?\d/ },
+  // The runners of Gitea and Forgejo
+  { clue: '::error', line: /^::error(?:::| \w+=.*::| ::)/ },
+  { clue: 'Failure - ', line: /^\s*❌\s+Failure - / },
+  { clue: "exitcode '", line: /^(?:\S+ +\[runner\]: )?exitcode '(?!0')-?\d+': / },
+  { clue: 'RUN exit status', line: /^(?:\S+ +\[runner\]: .*)?RUN exit status [1-9]/ },
+  { clue: 'context canceled', line: /^\S+ +\[runner\]: context canceled/ },
+  { clue: 'maximum run time', line: /exceeds the maximum run time/ },
+  { clue: 'Job failed', line: /^\s*🏁\s+Job failed/ },
+];
+
+/** The start of each line in the span that is this marker, in order. */
+export function* markedLines(text: string, { clue, line }: Marker, span: Span): Generator<number> {
+  for (const start of linesWith(text, clue, span)) {
+    const raw = rawLineAt(text, start);
+    if (line.test(plainLine(raw)) && !isEchoedScript(raw)) yield start;
+  }
+}
+
+export function firstMarked(text: string, markers: Marker[], span: Span): number | null {
+  let first: number | null = null;
+  for (const marker of markers) {
+    const [found]: Iterable<number> = markedLines(text, marker, { start: span.start, end: first ?? span.end });
+    first = found ?? first;
+  }
+  return first;
+}
+
+export function allMarked(text: string, markers: Marker[], span: Span): number[] {
+  const starts = new Set(markers.flatMap((marker) => [...markedLines(text, marker, span)]));
+  return [...starts].sort((a, b) => a - b);
+}

@@ -1,0 +1,76 @@
+import type { Rule } from './rule';
+
+/** The message with which a program or package manager gives up. */
+export const FATAL_RULES: Rule[] = [
+  // An uncaught exception in Python, JavaScript, the JVM, .NET, Ruby or Elixir
+  { clue: 'rror', line: /^(?:Uncaught |Caused by: )?(?!\S*CalledProcess)[\w.$]+Error(?: \[\w+\])?: \S/ },
+  { clue: 'rror', line: /^Error(?: \[\w+\]: |: (?:Cannot find |E[A-Z]{3,}\b|\w+ E[A-Z]{3,}\b))|^AssertionError$/ },
+  { clue: 'xception', line: /^(?:Exception in thread |Unhandled exception|(?:Caused by: )?[\w.$]*Exception: \S)/ },
+  { clue: 'rror', line: /^\S+:\d+:in .+ \([\w:]+Error\)$|^\*\* \([\w.]+Error\) / },
+  // Crashes in Go, Rust and C
+  { clue: 'panic', line: /^panic: |^thread '.+ panicked at / },
+  { clue: 'Sanitizer', line: /(?:ERROR|WARNING): \w+Sanitizer: / },
+  { clue: 'ail', line: /\bAssertion .+ failed\.$|^Assertion failed: / },
+  { clue: 'fault', line: /\bSegmentation fault\b/ },
+  // npm, Yarn, pnpm
+  { clue: 'npm', line: /^npm (?:ERR!|error) (?:code E(?!LIFECYCLE)[A-Z\d]+|Missing script: )/ },
+  { clue: 'rror', line: /^error (?:Your lockfile needs|An unexpected error|Couldn't find|\S+: The engine)/ },
+  { clue: 'YN00', line: /^➤ YN00(?:01|09|16|18|28|35|82): / },
+  { clue: 'ERR', line: /^\W*ERR_PNPM_(?!RECURSIVE)/ },
+  // pip, uv, Poetry, conda
+  { clue: 'ERR', line: /^ERROR: (?:Could not (?:find|open|install)|Cannot install|No matching|Package ')/ },
+  { clue: '×', line: /^× (?:No solution found|Failed to (?:build|download))/ },
+  { clue: 'ail', line: /\bversion solving (?:has )?failed/ },
+  { clue: '.toml', line: /^pyproject\.toml changed significantly/ },
+  // Cargo, Go modules, Bundler, Composer, CocoaPods, apt, apk
+  { clue: 'rror', line: /^error: (?:failed to (?:select|parse|get|load)|no matching package|the lock file)/ },
+  { clue: 'go: ', line: /^go: .*(?:missing go\.sum|updates to go\.mod|unknown revision|requires go|invalid version)/ },
+  { clue: 'not find', line: /^(?:Could not find (?:gem|compatible)|Bundler could not find) / },
+  { clue: 'Problem', line: /^Problem 1$/ },
+  { clue: '[!]', line: /^\[!\] (?:CocoaPods could not|Unable to)/ },
+  { clue: 'E: ', line: /^E: (?:Unable to locate|Failed to fetch|Package '|Version '|The repository)/ },
+  { clue: 'ERR', line: /^ERROR: unable to select packages/ },
+  // Git and Docker
+  { clue: 'fatal', line: /^fatal(?: error)?: / },
+  { clue: 'CONFLICT', line: /^CONFLICT \(/ },
+  { clue: 'rror', line: /^(?:docker: )?Error response from daemon: / },
+  { clue: 'ail', line: /\bfailed to solve: (?!.*did not complete successfully)/ },
+  // The shell and the machine
+  { clue: 'found', line: /: command not found$|^\S*sh: (?:line )?\d+: \S+ not found$/ },
+  { clue: 'recognized', line: /' is not recognized as / },
+  { clue: 'No ', line: /^\S+: line \d+: .+: No such file|\bNo space left on device|\*\*\* No rule to make/ },
+  { clue: 'denied', line: /^\S+: .+: Permission denied$/ },
+  { clue: 'memory', line: /^FATAL ERROR: .+ out of memory/ },
+];
+
+/** A build tool's account of a failed task. What the task itself printed is a better cause. */
+export const SUMMARY_RULES: Rule[] = [
+  // Gradle, Maven, pytest, CTest, Sphinx
+  { clue: 'wrong', line: /^\* What went wrong:/ },
+  { clue: 'ERR', line: /^\[ERROR\] Failed to execute goal / },
+  { clue: 'FAIL', line: /^FAILED \S+::\S|^The following tests FAILED:/ },
+  { clue: 'rror', line: /^Warning, treated as error:/ },
+];
+
+/** Any program's own word for trouble. */
+export const GENERIC_RULES: Rule[] = [
+  { clue: 'rror', line: /^(?:\S+: )?\[?[Ee]rror\]?[: ] *\S/ },
+  { clue: 'ERR', line: /^(?:\S+ +){0,3}\[?ERROR\]?[: ] *\S/ },
+  { clue: 'FATAL', line: /\bFATAL\b/ },
+  { clue: 'FAIL', line: /^\[?FAIL(?:ED|URE)?\b\]?[: ] *\S/ },
+  { clue: 'ail', line: /^(?:\S+: )?[Ff]ailed to \w/ },
+  { clue: 'not ', line: /^(?:\S+: )?(?:[Cc]ould not|[Cc]annot) \w/ },
+  { clue: 'No ', line: /: No such file or directory$/ },
+  { clue: '❌', line: /^❌ *\S/ },
+  { clue: '✖', line: /^✖ \S/ },
+  { clue: '✗', line: /^✗ \S/ },
+];
+
+/** Lines that only pass on the failure of something else, and so are never the cause. */
+export const RELAYED_FAILURES: RegExp[] = [
+  /\b(?:exit(?:ed)?(?: with)?(?: error| exit| non-zero)? ?(?:code|status)|non-zero (?:exit|code)|exited \(\d)/i,
+  /\b(?:ELIFECYCLE|Command failed|Lifecycle script|run failed|subcommand failed|could not compile)\b/,
+  /^(?:\S+ )?(?:build|job|tests?) fail(?:ed|ure)\b|\bsee (?:the )?(?:console output|logs?|above)\b/i,
+  /^❌\s+Failure - |\[runner\]: |^The operation was canceled|\bdid not complete successfully/,
+  /^\[ERROR\] (?:-> \[Help|\[Help|To see the full|Re-run Maven|For more information|After correcting| *mvn )/,
+];
