@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+export type Env = Record<string, string | undefined>;
+export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
+
+export const makeSecret = () => randomBytes(24).toString('hex');
+
+/** Starts a service as its npm script does. Rejects with its output when it refuses to start. */
+export function startService(name: 'relay' | 'log-proxy' | 'log-helper', env: Env) {
+  return startProcess(`server/${name}/main.ts`, env);
+}
+
+/** Runs a file with only these variables, on a free loopback port, and waits until it prints that port. */
+export async function startProcess(file: string, env: Env) {
+  const child = spawn(process.execPath, ['--import', 'tsx', file], {
+    cwd: join(__dirname, '../../..'),
+    env: { PATH: process.env.PATH, PORT: '0', ...env },
+  });
+  const killOnExit = () => child.kill('SIGKILL');
+  process.once('exit', killOnExit);
+  const exited = once(child, 'close').then(([code]) => {
+    process.off('exit', killOnExit);
+    return code as number | null;
+  });
+
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  const port = await new Promise<number>((resolve, reject) => {
+    child.stdout.on('data', function findPort() {
+      const found = /"port":(\d+)}/.exec(output);
+      if (!found) return;
+      child.stdout.off('data', findPort);
+      resolve(Number(found[1]));
+    });
+    void exited.then((code) => reject(new Error(`${file} exited with ${code}: ${output}`)));
+  });
+
+  return {
+    port,
+    url: `http://127.0.0.1:${port}`,
+    pid: child.pid!,
+    output: () => output,
+    /** Gives the exit code. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
