@@ -1,0 +1,92 @@
+import ipaddr from 'ipaddr.js';
+import type { HostKind } from '../model/host';
+
+const MAX_LENGTH = 2000;
+const SCHEME = /^([a-z][a-z\d+]*):\/\//i;
+const SCP_STYLE = /^[\w.-]+@([^/:@]+|\[[\da-f:]+\]):(?!\d+(?:\/?$|\/[^/]*\/.))/i;
+const GIT_SCHEMES = ['ssh', 'git', 'git+ssh', 'ssh+git'];
+const HOST_NAME = /^(\[[\da-f:.]+\]|[^\s.!"$&'()*+,;=`{}~]+(\.[^\s.!"$&'()*+,;=`{}~]+)*)$/;
+
+/** Pages of a Gitea-family site that follow its root directly. */
+const SITE_PAGE =
+  /\/(api\/(v1|forgejo|swagger)|explore\/(repos|users|organizations|code)|user\/(login|settings|sign_up)|-\/admin|(api|explore|issues|pulls|milestones|notifications)$)(\/|$)/i;
+/** Pages that follow `/OWNER/REPO`. */
+const REPO_PAGE =
+  /\/[^/]+\/[^/]+(\.git|\/(pulls?|issues|src|raw|commits?|compare|branches|tags|releases|actions|wiki|activity|settings))(\/|$)/i;
+/** What a sub-path is commonly called, as opposed to an owner. */
+const USUAL_SUB_PATH = /^(git|gitea|forgejo|forge|code|scm)$/i;
+const SITES_AT_ROOT = ['codeberg.org', 'gitea.com', 'code.forgejo.org'];
+
+const PRIVATE_SUFFIX = /\.(localhost|local|localdomain|lan|home|home\.arpa|internal|intranet|corp|ts\.net)$/;
+const PRIVATE_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
+
+/** A clone address for SSH says nothing of the site's port or sub-path, so only its host is kept. */
+function asWebAddress(typed: string): string | null {
+  const scheme = SCHEME.exec(typed)?.[1]?.toLowerCase();
+  if (scheme === 'http' || scheme === 'https') return typed;
+  if (scheme) {
+    return GIT_SCHEMES.includes(scheme)
+      ? `https://${new URL(typed.replace(SCHEME, 'https://')).hostname}`
+      : null;
+  }
+  if (/^(https?(:|\/|$)|mailto:|\/(?!\/))/i.test(typed)) return null;
+  return `https://${SCP_STYLE.exec(typed)?.[1] ?? typed.replace(/^\/\//, '')}`;
+}
+
+function parseAddress(typed: string): URL | null {
+  if (typed.length > MAX_LENGTH) return null;
+  const tidy = typed
+    .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
+    .trim()
+    .replace(/^git clone\s+/, '')
+    .replace(/^[<"'`]|[>"'`]$/g, '')
+    .replace(/\s*([./:])\s*/g, '$1')
+    .replace(/^(https?)(:\/+|\/\/)/i, '$1://');
+  try {
+    const address = asWebAddress(tidy);
+    return address && !/\s/.test(address.split(/[?#]/, 1).join()) ? new URL(address) : null;
+  } catch {
+    return null;
+  }
+}
+
+function giteaSubPath({ hostname, pathname }: URL): string {
+  if (SITES_AT_ROOT.includes(hostname)) return '';
+  const segments = pathname.split('/').filter(Boolean);
+  const pathOf = (kept: string[]) => kept.map((segment) => `/${segment}`).join('');
+  const path = pathOf(segments);
+  const sitePage = path.search(SITE_PAGE);
+  const repoPage = path.search(REPO_PAGE);
+  // `/OWNER/REPO/pulls` ends like the site's own `/pulls`, and a repository may be called `api`.
+  const isLastSegment = sitePage === path.lastIndexOf('/');
+  if (sitePage >= 0 && !isLastSegment) return path.slice(0, sitePage);
+  if (repoPage >= 0) return path.slice(0, repoPage);
+  if (sitePage === 0 || (sitePage > 0 && USUAL_SUB_PATH.test(segments.at(-2) ?? '')))
+    return path.slice(0, sitePage);
+  const endsInRepo = segments.length >= 2 && !USUAL_SUB_PATH.test(segments.at(-1) ?? '');
+  return endsInRepo ? pathOf(segments.slice(0, -2)) : path;
+}
+
+/** The site's root for any address on it as people type or paste one, or null when it is no address. */
+export function normalizeBaseUrl(kind: HostKind, typed: string): string | null {
+  const url = parseAddress(typed);
+  const name = url?.hostname.replace(/\.$/, '') ?? '';
+  if (!url || !HOST_NAME.test(name)) return null;
+  const port = url.port && `:${url.port}`;
+  if (kind === 'gitea') return `${url.protocol}//${name}${port}${giteaSubPath(url)}`;
+
+  const site = name.replace(/^(api|www|ssh)\.(?=github\.com$|[^.]+\.ghe\.com$)/, '');
+  return isGitHubCloud(site) ? `https://${site}` : `${url.protocol}//${site}${port}`;
+}
+
+/** Run by GitHub itself, always over HTTPS and with the API on a name of its own. */
+export const isGitHubCloud = (hostname: string): boolean =>
+  hostname === 'github.com' || hostname.endsWith('.ghe.com');
+
+/** Whether the address can only be on the user's own network, where plain HTTP is an accepted choice. */
+export function isPrivateAddress(baseUrl: string): boolean {
+  const name = parseAddress(baseUrl)?.hostname.replace(/^\[|[\].]$/g, '');
+  if (!name) return false;
+  if (ipaddr.isValid(name)) return PRIVATE_RANGES.includes(ipaddr.process(name).range());
+  return !name.includes('.') || PRIVATE_SUFFIX.test(name);
+}
