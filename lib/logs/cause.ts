@@ -115,7 +115,9 @@ export function findCause(text: string, step: Span, marker: number | null): numb
   const fatal = near(FINDING_RULES)[0] ?? recent(FATAL_RULES) ?? near(SUMMARY_RULES)[0];
   if (fatal) return cardStart(fatal);
   const markerLine = toolLineAt(text, marker);
-  const markerExplains = /^(?:##\[error\]|::error)/.test(plainLine(text.slice(marker, marker + 60).split('\n')[0]!));
+  const markerExplains = /^(?:##\[error\]|::error)/.test(
+    plainLine(text.slice(marker, marker + 60).split('\n')[0]!),
+  );
   if (markerExplains && markerLine !== '' && !isRelayed(markerLine)) return marker;
   return cardStart(recent(GENERIC_RULES) ?? lastRunOf(text, near(FATAL_RULES)));
 }

@@ -25,6 +25,9 @@ export function splitLine(raw: string): RawLine {
 export const stripEscapes = (text: string): string =>
   text.includes('\x1b') || text.includes('^[') ? text.replace(ESCAPES, '') : text;
 
+export const keepOnlyColours = (text: string): string =>
+  text.replace(ESCAPES, (code) => (code.endsWith('m') ? code.replace('^[', '\x1b') : ''));
+
 /** A line without its timestamp and colours. */
 export const plainLine = (raw: string): string => stripEscapes(splitLine(raw).content);
 

@@ -32,7 +32,10 @@ export function* markedLines(text: string, { clue, line }: Marker, span: Span): 
 export function firstMarked(text: string, markers: Marker[], span: Span): number | null {
   let first: number | null = null;
   for (const marker of markers) {
-    const [found]: Iterable<number> = markedLines(text, marker, { start: span.start, end: first ?? span.end });
+    const [found]: Iterable<number> = markedLines(text, marker, {
+      start: span.start,
+      end: first ?? span.end,
+    });
     first = found ?? first;
   }
   return first;

@@ -43,3 +43,7 @@ export interface LogSource {
   /** Where finding a job takes requests of its own, makes them ahead of `read`. Downloads no log. */
   prepare?(repo: RepoRef, commit: string, check: Check): Promise<void>;
 }
+
+/** Hosts answer 404 both for a log that was deleted and for a job that was cancelled while it waited. */
+export const notFound = ({ conclusion }: Check): LogResult =>
+  missing(conclusion === 'cancelled' ? 'neverRan' : 'expired');

@@ -58,7 +58,10 @@ export const FINDING_RULES: Rule[] = [
   { clue: '==>', line: /^\S+:\d+: \S+ ==> / },
   { clue: '--git', line: /^diff --git a\// },
   // Coverage gates and audits
-  { clue: 'overage', line: /\bcoverage\b.*\b(?:not (?:been )?(?:met|reached)|does not meet|is below|less than)/i },
+  {
+    clue: 'overage',
+    line: /\bcoverage\b.*\b(?:not (?:been )?(?:met|reached)|does not meet|is below|less than)/i,
+  },
   { clue: 'audit', line: /^# npm audit report/ },
   { clue: 'Vulnerability', line: /^Vulnerability #\d+: / },
 ];

@@ -4,8 +4,14 @@ import type { Rule } from './rule';
 export const FATAL_RULES: Rule[] = [
   // An uncaught exception in Python, JavaScript, the JVM, .NET, Ruby or Elixir
   { clue: 'rror', line: /^(?:Uncaught |Caused by: )?(?!\S*CalledProcess)[\w.$]+Error(?: \[\w+\])?: \S/ },
-  { clue: 'rror', line: /^Error(?: \[\w+\]: |: (?:Cannot find |E[A-Z]{3,}\b|\w+ E[A-Z]{3,}\b))|^AssertionError$/ },
-  { clue: 'xception', line: /^(?:Exception in thread |Unhandled exception|(?:Caused by: )?[\w.$]*Exception: \S)/ },
+  {
+    clue: 'rror',
+    line: /^Error(?: \[\w+\]: |: (?:Cannot find |E[A-Z]{3,}\b|\w+ E[A-Z]{3,}\b))|^AssertionError$/,
+  },
+  {
+    clue: 'xception',
+    line: /^(?:Exception in thread |Unhandled exception|(?:Caused by: )?[\w.$]*Exception: \S)/,
+  },
   { clue: 'rror', line: /^\S+:\d+:in .+ \([\w:]+Error\)$|^\*\* \([\w.]+Error\) / },
   // Crashes in Go, Rust and C
   { clue: 'panic', line: /^panic: |^thread '.+ panicked at / },
@@ -24,7 +30,10 @@ export const FATAL_RULES: Rule[] = [
   { clue: '.toml', line: /^pyproject\.toml changed significantly/ },
   // Cargo, Go modules, Bundler, Composer, CocoaPods, apt, apk
   { clue: 'rror', line: /^error: (?:failed to (?:select|parse|get|load)|no matching package|the lock file)/ },
-  { clue: 'go: ', line: /^go: .*(?:missing go\.sum|updates to go\.mod|unknown revision|requires go|invalid version)/ },
+  {
+    clue: 'go: ',
+    line: /^go: .*(?:missing go\.sum|updates to go\.mod|unknown revision|requires go|invalid version)/,
+  },
   { clue: 'not find', line: /^(?:Could not find (?:gem|compatible)|Bundler could not find) / },
   { clue: 'Problem', line: /^Problem 1$/ },
   { clue: '[!]', line: /^\[!\] (?:CocoaPods could not|Unable to)/ },

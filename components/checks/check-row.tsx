@@ -1,0 +1,41 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { CiDot } from '@/components/ui/ci-dot';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { hasFailed, type Check } from '@/lib/model/check';
+import type { PullHead } from '@/lib/queries/log-reads';
+import { dotOf, durationOf, stateOf } from './describe-check';
+import { openLog } from './open-log';
+
+export interface CheckProps {
+  pull: PullHead;
+  check: Check;
+  /** When the check was read, in epoch milliseconds. */
+  readAt: number;
+}
+
+/** A line of the list, or the title of a failed check's card. */
+export function CheckRow({ pull, check, readAt }: CheckProps) {
+  const { t } = useTranslation();
+  const isTitle = hasFailed(check);
+  const state = stateOf(check, t);
+  const duration = durationOf(check, readAt, t);
+  return (
+    <Touchable
+      label={[check.name, state, duration].filter(Boolean).join(', ')}
+      onPress={() => openLog(pull, check)}
+      className={`flex-row items-center gap-2.5 py-2 ${isTitle ? 'min-h-11 px-3' : 'min-h-[52px] border-b border-line bg-surface px-4'}`}
+    >
+      <CiDot state={dotOf(check)} label={state} />
+      <Text face={isTitle ? 'semibold' : 'regular'} className="flex-1">
+        {check.name}
+      </Text>
+      <Text size="detail" color="muted">
+        {duration ?? state}
+      </Text>
+      {!isTitle && <Icon icon={ChevronRight} color="muted" size={18} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,22 @@
+import { isRefusal } from '../../http/failure';
+import { logTextOf } from '../../logs/reply';
+import { missing, notFound, type LogSource } from '../../logs/source';
+import type { ClientParts } from '../client';
+
+export const createGithubLogs = ({ host, send }: ClientParts): LogSource => ({
+  async read({ owner, repo }, _commit, check) {
+    // GitHub serves no log without a token, even for a public repository.
+    if (!host.hasToken) return missing('needsToken');
+    const path = ['repos', owner, repo, 'actions', 'jobs', check.jobRef ?? '', 'logs'];
+    try {
+      return {
+        kind: 'log',
+        text: logTextOf(await send({ url: `/${path.map(encodeURIComponent).join('/')}` })),
+      };
+    } catch (error) {
+      if (isRefusal(error, 410)) return missing('expired');
+      if (isRefusal(error, 404)) return notFound(check);
+      throw error;
+    }
+  },
+});

@@ -1,0 +1,33 @@
+import { CAUSE_LINES } from './cause';
+import { foldAt, rawLineOf, type LogDocument } from './document';
+import { sliceRuns, styleLine, textOf } from './styled-line';
+
+const MOST_LINES_READ = 10;
+/** A card shows less than this of a line, and marks the cut itself. */
+const LINE_CHARACTERS = 400;
+
+function readLines(log: LogDocument, first: number, end: number): string[] {
+  const lines: string[] = [];
+  for (let line = Math.max(0, first); line < end; line++) {
+    const text = textOf(sliceRuns(styleLine(rawLineOf(log, line)).runs, 0, LINE_CHARACTERS)).trimEnd();
+    if (text && !log.groupEnds.has(line)) lines.push(text.replaceAll('\t', '  '));
+  }
+  return lines;
+}
+
+function tellingLines(log: LogDocument): string[] {
+  const { causeLine, failureLine, lineStarts, steps } = log;
+  if (causeLine === null) {
+    const end = failureLine === null ? lineStarts.length : failureLine + 1;
+    return readLines(log, end - MOST_LINES_READ, end).slice(-CAUSE_LINES);
+  }
+  const stepEnd = foldAt(steps, causeLine)?.endLine ?? lineStarts.length;
+  return readLines(log, causeLine, Math.min(stepEnd, causeLine + MOST_LINES_READ)).slice(0, CAUSE_LINES);
+}
+
+/** The cause's first lines, or with no cause the last ones up to the failure. Their shared indent is dropped. */
+export function excerptOf(log: LogDocument): string[] {
+  const lines = tellingLines(log);
+  const indent = Math.min(...lines.map((text) => text.length - text.trimStart().length));
+  return lines.map((text) => text.slice(indent));
+}
