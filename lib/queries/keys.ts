@@ -1,3 +1,4 @@
+import type { Check } from '../model/check';
 import { repoName, type RepoRef } from '../model/host';
 import type { PullRef, PullRequest } from '../model/pull';
 
@@ -23,5 +24,8 @@ export const keys = {
   thread: (ref: PullRef) => [...pull(ref), 'thread'] as const,
   files: (ref: PullRequest) => [...head(ref), 'files', ref.baseRef] as const,
   checks: (ref: Parameters<typeof head>[0]) => [...head(ref), 'checks'] as const,
+  /** A check's log and annotations change when it finishes. */
+  ofCheck: (ref: Parameters<typeof head>[0], check: Check, part: 'log' | 'logRoute' | 'annotations') =>
+    [...head(ref), 'check', check.id, check.status, part] as const,
   mergeRules: (ref: PullRequest) => [...head(ref), 'mergeRules'] as const,
 };
