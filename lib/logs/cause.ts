@@ -1,123 +1,125 @@
-import { isEchoedScript, plainLine } from './line';
+import { plainLine } from './line';
+import { createMatcher, lineHeadAt, toolLineAt, type Match } from './match-rules';
 import { DIAGNOSTIC_RULES, FINDING_RULES } from './rules/diagnostics';
-import { FATAL_RULES, GENERIC_RULES, RELAYED_FAILURES, SUMMARY_RULES } from './rules/fatal';
-import type { Rule } from './rules/rule';
+import { FATAL_RULES, GENERIC_RULES, RELAYED_FAILURES, SUMMARY_RULES, TROUBLE } from './rules/fatal';
 import { TEST_RULES } from './rules/tests';
-import { countLines, lineEndAt, lineStartAt, linesWith, type Span } from './scan';
+import { countLeading, countLines, lineEndAt, lineStartAt, type Span } from './scan';
 
 /** How many lines of the cause a card shows. */
 export const CAUSE_LINES = 4;
 
-/** Every rule is tried on this much of the step's end. Before it, only those with a far clue are. */
-const NEAR_CHARACTERS = 512 * 1024;
-const FAR_CLUES = ['FAIL', 'ERR', 'rror', '●'];
-/** Bounds the work on a log in which every line holds a clue. Half are from each end. */
-const MOST_CANDIDATES = 600;
-const MATCHED_CHARACTERS = 500;
-const REASON_LINES = 60;
-const NEIGHBOUR_LINES = 3;
+const REPORT_RULES = [...TEST_RULES, ...DIAGNOSTIC_RULES];
+
+/** Every rule is tried on this much text on each side of the marker. Beyond it, only the commonest are. */
+const NEAR_CHARACTERS = 384 * 1024;
+const FAR_RULES = REPORT_RULES.filter(({ clue }) => ['FAIL', 'rror', '●', 'E   '].includes(clue));
+
+const REASON_LINES = 120;
 const RECENT_LINES = 150;
+const LAST_WORDS_LINES = 10;
+const MOST_TRIED = 20;
 
-/** What runners, Docker, Compose, Turborepo, pnpm, Lerna, Ant and the like put before a tool's line. */
-const PREFIX = new RegExp(
-  '^\\s*(?:##\\[error\\]|::error\\b.*?::)?' +
-    '(?:(?:#\\d+ )?\\d+\\.\\d+ |[\\w.-]+[-_]\\d+ +\\| |\\| |[@\\w/.-]+:[a-z][a-z:-]*: |@[\\w/.-]+: ' +
-    '|[\\w.-]+/[\\w/.-]+ [a-z:-]+: |\\[(?:\\d+|INFO|info|javac|exec|ant:\\w+)\\] )?\\s*',
-);
+const ANNOTATION = /^(?:##\[error\]|::error\b.*?::)\s*\S/;
+const ANNOTATION_OF_FILE = /^::error .*\bfile=/;
 
-/** A line as its tool printed it. */
-function toolLineAt(text: string, start: number): string {
-  const [raw = ''] = text.slice(start, start + MATCHED_CHARACTERS).split('\n', 1);
-  return isEchoedScript(raw) ? '' : plainLine(raw).replace(PREFIX, '').trimEnd();
+interface Search {
+  text: string;
+  step: Span;
+  /** The marker, or the step's end where there is none. */
+  anchor: number;
 }
 
 const isRelayed = (line: string): boolean => RELAYED_FAILURES.some((pattern) => pattern.test(line));
 
-interface Match {
-  start: number;
-  rule: Rule;
+/** The starts of the lines above or below one, nearest first. */
+function* linesFrom({ text, step }: Search, start: number, direction: 'above' | 'below', most: number) {
+  for (let at = start, left = most; left > 0 && (direction === 'below' || at > step.start); left--) {
+    at = direction === 'below' ? lineEndAt(text, at) + 1 : lineStartAt(text, at - 1);
+    if (at >= step.end) return;
+    yield at;
+  }
 }
 
-/** Returns a function that gives the span's matches for some rules, in the log's order. */
-function createMatcher(text: string, span: Span, mostScanned = Infinity): (rules: Rule[]) => Match[] {
-  const byClue = new Map<string, { start: number; line: string }[]>();
-
-  function candidatesFor(clue: string) {
-    const starts: number[] = [];
-    for (const start of linesWith(text, clue, span)) if (starts.push(start) >= mostScanned) break;
-    starts.splice(MOST_CANDIDATES / 2, starts.length - MOST_CANDIDATES);
-    const candidates = starts.map((start) => ({ start, line: toolLineAt(text, start) }));
-    byClue.set(clue, candidates);
-    return candidates;
+/** Where the card starts so that it holds the reason, and the matched line too if both fit. */
+function reasonFor(search: Search, { start, rule }: Match): number | undefined {
+  if (!rule.below && !rule.above) return start;
+  // Where the reason may be on either side, one that does not follow at once belongs to the next test.
+  const linesBelow = rule.below ? (rule.above ? CAUSE_LINES : REASON_LINES) : 0;
+  let distance = 0;
+  for (const at of linesFrom(search, start, 'below', linesBelow)) {
+    distance++;
+    if (rule.below?.test(toolLineAt(search.text, at))) return distance < CAUSE_LINES ? start : at;
   }
-
-  const matchesOf = (rule: Rule) =>
-    (byClue.get(rule.clue) ?? candidatesFor(rule.clue))
-      .filter(({ line }) => rule.line.test(line))
-      .filter(({ start }) => rule.next?.test(toolLineAt(text, lineEndAt(text, start) + 1)) ?? true)
-      .map(({ start }) => ({ start, rule }));
-
-  return (rules) => rules.flatMap(matchesOf).sort((a, b) => a.start - b.start);
+  for (const at of linesFrom(search, start, 'above', rule.above ? REASON_LINES : 0)) {
+    if (rule.above?.test(toolLineAt(search.text, at))) return at;
+  }
+  return undefined;
 }
 
-/** Where the card starts so that it holds the reason, along with the matched line if both fit. */
-function cardStartOf(text: string, step: Span, { start, rule }: Match): number {
-  for (let at = start, distance = 1; rule.below && distance <= REASON_LINES; distance++) {
-    at = lineEndAt(text, at) + 1;
-    if (at >= step.end) break;
-    if (rule.below.test(toolLineAt(text, at))) return distance < CAUSE_LINES ? start : at;
-    // Where the reason may be on either side, one that does not follow at once belongs to the next test.
-    if (rule.above && distance > CAUSE_LINES) break;
-  }
-  for (let at = start, distance = 1; rule.above && distance <= REASON_LINES && at > step.start; distance++) {
-    at = lineStartAt(text, at - 1);
-    if (rule.above.test(toolLineAt(text, at))) return at;
-  }
-  return start;
-}
-
-/** The first match of the last run of neighbours: a tool that gives up often takes a few lines to say so. */
-function lastRunOf(text: string, matches: Match[]): Match | undefined {
-  const own = matches.filter(({ start }) => !isRelayed(toolLineAt(text, start)));
-  let first = own.pop();
-  for (let before = own.pop(); first && before; before = own.pop()) {
-    if (countLines(text, { start: before.start, end: first.start }) > NEIGHBOUR_LINES) break;
+/** Goes back to the first of a cascade, or of the matches that fit on one card. */
+function firstOfRun({ text }: Search, matches: Match[], last: Match): Match {
+  let first = last;
+  for (const before of matches.slice(0, matches.indexOf(last)).reverse()) {
+    const linesTo = ({ start }: Match) => countLines(text, { start: before.start, end: start });
+    const follows = before.rule === first.rule && linesTo(first) <= (first.rule.cascade ?? 0);
+    if (!follows && linesTo(last) >= CAUSE_LINES) break;
     first = before;
   }
   return first;
 }
 
+/** The reason of the last match up to the marker, or else of the first one after it. */
+function nearest(search: Search, matches: Match[]): number | undefined {
+  const upToMarker = countLeading(matches, ({ start }) => start <= search.anchor);
+  const inOrder = [...matches.slice(0, upToMarker).reverse(), ...matches.slice(upToMarker)];
+  // A closing list of names gives no reasons, and may be long. The report that it sums up comes first.
+  for (const match of [...inOrder.slice(0, MOST_TRIED), ...matches.slice(0, 1)]) {
+    const reason = reasonFor(search, firstOfRun(search, matches, match));
+    if (reason !== undefined) return reason;
+  }
+  return undefined;
+}
+
 /**
  * The start of the line that best says why a step failed, or null.
  *
- * A failed test or a compiler's error wins, and of those the first, since later ones tend to follow from
- * it. Passing tests print exceptions and the word "error" too, so of such lines only the last counts.
+ * Kinds of evidence are tried from the surest to the weakest. Within a kind the line nearest to the marker
+ * wins, because what came long before may have been retried, expected by a test, or survived.
  */
 export function findCause(text: string, step: Span, marker: number | null): number | null {
-  const nearStart = Math.max(step.start, lineStartAt(text, Math.max(0, step.end - NEAR_CHARACTERS)));
-  const near = createMatcher(text, { start: nearStart, end: step.end });
-  const far = createMatcher(text, { start: step.start, end: nearStart }, MOST_CANDIDATES);
-  const recent = (rules: Rule[]) => {
-    const matches = near(rules);
-    const last = matches[matches.length - 1];
-    const isRecent = last && countLines(text, { start: last.start, end: step.end }) <= RECENT_LINES;
-    return isRecent ? lastRunOf(text, matches) : undefined;
-  };
-  const cardStart = (match: Match | undefined) => (match ? cardStartOf(text, step, match) : null);
+  const search = { text, step, anchor: marker ?? step.end };
+  const start = lineStartAt(text, Math.max(step.start, search.anchor - NEAR_CHARACTERS));
+  const near = createMatcher(text, { start, end: Math.min(step.end, search.anchor + NEAR_CHARACTERS) });
+  const far = createMatcher(text, { start: step.start, end: start });
+  const reports = near(REPORT_RULES);
+  // With no marker the job may have passed, and only a failed test or a compiler's error is evidence enough.
+  if (marker === null) return nearest(search, reports) ?? null;
 
-  const reported =
-    near(TEST_RULES)[0] ??
-    near(DIAGNOSTIC_RULES)[0] ??
-    far([...TEST_RULES, ...DIAGNOSTIC_RULES].filter(({ clue }) => FAR_CLUES.includes(clue)))[0];
-  // With no marker the job may have passed, and only a report is evidence enough.
-  if (reported || marker === null) return cardStart(reported);
+  const isOwn = (at: number) => !isRelayed(toolLineAt(text, at));
+  const recentLines = [...linesFrom(search, marker, 'above', RECENT_LINES)];
+  const isRecent = (match: Match) => match.start >= (recentLines.at(-1) ?? marker);
+  const fatal = near(FATAL_RULES).filter((match) => isOwn(match.start));
+  const markerLine = plainLine(lineHeadAt(text, marker));
+  const isSpecific = ANNOTATION_OF_FILE.test(markerLine) || fatal.some((match) => match.start === marker);
 
-  const fatal = near(FINDING_RULES)[0] ?? recent(FATAL_RULES) ?? near(SUMMARY_RULES)[0];
-  if (fatal) return cardStart(fatal);
-  const markerLine = toolLineAt(text, marker);
-  const markerExplains = /^(?:##\[error\]|::error)/.test(
-    plainLine(text.slice(marker, marker + 60).split('\n')[0]!),
+  return (
+    (isSpecific ? marker : undefined) ??
+    nearest(search, reports) ??
+    nearest(
+      search,
+      [...near(FINDING_RULES), ...fatal].filter(isRecent).sort((a, b) => a.start - b.start),
+    ) ??
+    nearest(search, far(FAR_RULES)) ??
+    nearest(search, near(SUMMARY_RULES)) ??
+    (ANNOTATION.test(markerLine) && isOwn(marker) ? marker : undefined) ??
+    nearest(
+      search,
+      near(GENERIC_RULES).filter((match) => isRecent(match) && isOwn(match.start)),
+    ) ??
+    nearest(search, near(FINDING_RULES)) ??
+    nearest(search, fatal) ??
+    recentLines.slice(0, LAST_WORDS_LINES).find((at) => TROUBLE.test(toolLineAt(text, at)) && isOwn(at)) ??
+    reports[0]?.start ??
+    null
   );
-  if (markerExplains && markerLine !== '' && !isRelayed(markerLine)) return marker;
-  return cardStart(recent(GENERIC_RULES) ?? lastRunOf(text, near(FATAL_RULES)));
 }

@@ -1,7 +1,10 @@
 import * as z from 'zod';
-import type { Send } from '../../http/types';
+import type { ClientParts } from '../client';
+import { readJson } from '../read';
+import { count, text } from '../wire';
 
 const PAGE_SIZE = 50;
+const MAX_PAGES = 10;
 
 /**
  * The numbers in a status link. On Forgejo, and on Gitea up to 1.25, they are the run's number in its
@@ -19,35 +22,35 @@ export function parseJobLink(url: string): JobLink | null {
 
 const rowSchema = z.object({
   id: z.int(),
-  html_url: z.string().catch(''),
-  name: z.string().catch(''),
+  html_url: text,
+  name: text,
   index_in_repo: z.int().optional(),
   head_sha: z.string().optional(),
   commit_sha: z.string().optional(),
 });
 type Row = z.infer<typeof rowSchema>;
 
+// No row may be skipped, since Forgejo's jobs are found by their place. It lists them all as a bare array.
 const rowsSchema = z.array(rowSchema);
-const pageSchema = z.object({
-  workflow_runs: rowsSchema.nullish(),
-  jobs: rowsSchema.nullish(),
-  total_count: z.number().catch(0),
-});
+const pageSchema = z.union([
+  rowsSchema.transform((rows) => ({ rows, total: rows.length })),
+  z
+    .object({ workflow_runs: rowsSchema.nullish(), jobs: rowsSchema.nullish(), total_count: count })
+    .transform((page) => ({ rows: page.workflow_runs ?? page.jobs ?? [], total: page.total_count })),
+]);
 
-async function listRows(
-  send: Send,
-  url: string,
-  query: Record<string, string | number> = {},
-): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (let page = 1; ; page++) {
-    const body = (await send({ url, query: { ...query, page, limit: PAGE_SIZE } })).json();
-    // Forgejo lists all of a run's jobs at once, as a bare array.
-    if (Array.isArray(body)) return rowsSchema.parse(body);
-    const { workflow_runs, jobs, total_count } = pageSchema.parse(body);
-    const added = workflow_runs ?? jobs ?? [];
-    if (rows.push(...added) >= total_count || added.length === 0) return rows;
+/** These lists give their length in the body, and send no paging headers. */
+async function listRows(parts: ClientParts, url: string, query: Record<string, string> = {}): Promise<Row[]> {
+  const all: Row[] = [];
+  for (let page = 1; page <= MAX_PAGES; page++) {
+    const { rows, total } = await readJson(
+      parts,
+      { url, query: { ...query, page, limit: PAGE_SIZE } },
+      pageSchema,
+    );
+    if (all.push(...rows) >= total || rows.length === 0) break;
   }
+  return all;
 }
 
 interface Wanted {
@@ -57,8 +60,12 @@ interface Wanted {
 }
 
 /** The id of the job behind a status link, or null. No number in the link is ever taken for an id. */
-export async function findJobId(send: Send, actionsPath: string, { link, commit, checkName }: Wanted) {
-  const runs = await listRows(send, `${actionsPath}/runs`, { head_sha: commit });
+export async function findJobId(
+  parts: ClientParts,
+  actionsPath: string,
+  { link, commit, checkName }: Wanted,
+) {
+  const runs = await listRows(parts, `${actionsPath}/runs`, { head_sha: commit });
   const run = runs.find(
     (row) =>
       (row.head_sha ?? row.commit_sha) === commit &&
@@ -66,7 +73,7 @@ export async function findJobId(send: Send, actionsPath: string, { link, commit,
   );
   if (!run) return null;
 
-  const jobs = await listRows(send, `${actionsPath}/runs/${run.id}/jobs`);
+  const jobs = await listRows(parts, `${actionsPath}/runs/${run.id}/jobs`);
   if (jobs.some(({ html_url }) => parseJobLink(html_url))) {
     return jobs.find(({ html_url }) => parseJobLink(html_url)?.job === link.job)?.id ?? null;
   }

@@ -5,11 +5,15 @@ import { readThroughProxy } from '../../logs/proxy';
 import { logTextOf } from '../../logs/reply';
 import { missing, notFound, type LogResult, type LogSource, type MissingReason } from '../../logs/source';
 import type { Check } from '../../model/check';
-import type { RepoRef } from '../../model/host';
+import { repoName, type RepoRef } from '../../model/host';
 import type { ClientParts } from '../client';
+import { recall, remember } from '../memory';
+import { encodePath, repoPath } from '../paths';
+import { ifOffered, readJson } from '../read';
 import { findJobId, parseJobLink, type JobLink } from './logs-job';
 
-const ROUTE_BYTES = 200;
+const versionSchema = z.object({ version: z.string() });
+const visibilitySchema = z.object({ private: z.boolean() });
 
 /** How this user can reach one job's log. */
 interface Route {
@@ -21,21 +25,18 @@ interface Route {
   otherwise: MissingReason | null;
 }
 
-const repoSegments = ({ owner, repo }: RepoRef) => [owner, repo].map(encodeURIComponent).join('/');
-
 /** For when the API does not name the job: an old server, a reader who is not the owner, or no token. */
-async function routeAroundApi({ host, send }: ClientParts, repo: RepoRef, link: JobLink): Promise<Route> {
-  const [versionReply, repoReply] = await Promise.all([
-    send({ url: '/version' }),
-    send({ url: `/repos/${repoSegments(repo)}` }),
+async function routeAroundApi(parts: ClientParts, repo: RepoRef, link: JobLink): Promise<Route> {
+  const { host } = parts;
+  const [{ version }, { private: isPrivate }] = await Promise.all([
+    readJson(parts, { url: '/version' }, versionSchema),
+    readJson(parts, { url: repoPath(repo) }, visibilitySchema),
   ]);
-  const { version } = z.object({ version: z.string() }).parse(versionReply.json());
-  const isPrivate = z.object({ private: z.boolean() }).parse(repoReply.json()).private;
   const [major = 0, minor = 0] = version.split('.').map((part) => parseInt(part, 10));
   const isForgejo = version.includes('+gitea-');
   const hasOpenApi = isForgejo ? major >= 16 : major > 1 || minor >= 26;
   const hasOwnersApi = !isForgejo && minor === 25;
-  const webUrl = `${host.baseUrl}/${repoSegments(repo)}/actions/runs/${link.run}/jobs/${link.job}/logs`;
+  const webUrl = `${host.baseUrl}/${encodePath(repoName(repo))}/actions/runs/${link.run}/jobs/${link.job}/logs`;
   const withApi = host.hasToken ? 'unknownJob' : 'needsToken';
   return {
     // Gitea's website gives anyone the logs of a public repository.
@@ -49,23 +50,17 @@ export function createGiteaLogs(parts: ClientParts, sendToProxy: Send | null): L
   const { send, memory } = parts;
 
   async function routeTo(repo: RepoRef, commit: string, check: Check, link: JobLink): Promise<Route> {
-    const actions = `/repos/${repoSegments(repo)}/actions`;
+    const actions = `${repoPath(repo)}/actions`;
     const key = `log-route ${actions} ${commit} ${check.id} ${link.run} ${link.job}`;
-    const known = memory.get(key);
-    if (known) return known.value as Route;
+    const known = recall<Route>(memory, key);
+    if (known) return known;
 
-    const id = await findJobId(send, actions, { link, commit, checkName: check.name }).catch(
-      (error: unknown) => {
-        if (isRefusal(error, 401, 403, 404, 405)) return null;
-        throw error;
-      },
-    );
+    const id = await ifOffered(findJobId(parts, actions, { link, commit, checkName: check.name }));
     const route: Route =
       id === null
         ? await routeAroundApi(parts, repo, link)
         : { url: `${actions}/jobs/${id}/logs`, mayUseProxy: false, otherwise: null };
-    if (route.otherwise !== 'unknownJob')
-      memory.set(key, { etag: null, value: route }, { size: ROUTE_BYTES });
+    if (route.otherwise !== 'unknownJob') remember(memory, key, route);
     return route;
   }
 

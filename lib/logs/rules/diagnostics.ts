@@ -2,7 +2,13 @@ import type { Rule } from './rule';
 
 /** A compiler's, type checker's or linter's error, which names a place in the source. */
 export const DIAGNOSTIC_RULES: Rule[] = [
-  // GCC, Clang, javac, swiftc, XCTest, Zig, mypy, Pyright, tsc --pretty, ShellCheck, protoc
+  // GCC, Clang, javac, swiftc, XCTest
+  {
+    clue: 'rror',
+    line: /^\S+\.(?:[ch](?:c|pp|xx)?|mm?|java|swift):\d+(?::\d+)?: (?:fatal )?error: /,
+    cascade: 8,
+  },
+  // Zig, GHC, mypy, Pyright, tsc --pretty, ShellCheck, protoc
   { clue: 'rror', line: /^(?:Error: )?\S+\.\w+:\d+(?::\d+)?(?::| -) (?:fatal )?error\b/ },
   // tsc, MSVC, C# and F#, MSBuild, NuGet
   { clue: 'rror', line: /(?:^|: )(?:fatal )?error [A-Z]{1,8}\d{3,5} ?: / },
@@ -19,9 +25,9 @@ export const DIAGNOSTIC_RULES: Rule[] = [
   { clue: 'ndefined', line: /: undefined reference to |\berror: undefined symbol|^Undefined symbols for / },
   { clue: 'rror', line: /^CMake Error\b|^configure: error: / },
   { clue: 'ERR', line: /^\S*meson\.build:\d+:\d+: ERROR: |^ERROR: \S+:\d+:\d+: (?!.*failed: \(Exit)/ },
-  // ESLint, Stylelint, yamllint, markdownlint, Next.js, Biome, Oxlint
+  // ESLint, Stylelint, XO, tsd, yamllint, markdownlint, Next.js, Biome, Oxlint
   { clue: 'rror', line: /^\d+:\d+ +(?:error|Error:|\[error\]) / },
-  { clue: '✖', line: /^\d+:\d+ +✖ / },
+  { clue: '✖', line: /^\d+:\d+ +✖ |^✖ +\d+:\d+ / },
   { clue: 'MD0', line: /^\S+\.md:\d+(?::\d+)? (?:error )?MD\d+\// },
   { clue: '━━', line: /^\S+ (?:lint\/\S+|format|parse|assist\/\S+|organizeImports) .*━$/, below: /^[×✖] / },
   { clue: '×', line: /^× [\w-]+\([\w/-]+\): / },

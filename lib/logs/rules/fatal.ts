@@ -1,5 +1,9 @@
 import type { Rule } from './rule';
 
+/** How programs and scripts word a complaint. A count such as "0 errors" is none. */
+export const TROUBLE =
+  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|could not|not found|denied|refused|timed out|mismatch|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/.=-]|:? +\d)/i;
+
 /** The message with which a program or package manager gives up. */
 export const FATAL_RULES: Rule[] = [
   // An uncaught exception in Python, JavaScript, the JVM, .NET, Ruby or Elixir
@@ -40,7 +44,6 @@ export const FATAL_RULES: Rule[] = [
   { clue: 'E: ', line: /^E: (?:Unable to locate|Failed to fetch|Package '|Version '|The repository)/ },
   { clue: 'ERR', line: /^ERROR: unable to select packages/ },
   // Git and Docker
-  { clue: 'fatal', line: /^fatal(?: error)?: / },
   { clue: 'CONFLICT', line: /^CONFLICT \(/ },
   { clue: 'rror', line: /^(?:docker: )?Error response from daemon: / },
   { clue: 'ail', line: /\bfailed to solve: (?!.*did not complete successfully)/ },
@@ -54,6 +57,8 @@ export const FATAL_RULES: Rule[] = [
 
 /** A build tool's account of a failed task. What the task itself printed is a better cause. */
 export const SUMMARY_RULES: Rule[] = [
+  // Docker's BuildKit, which repeats the end of the failed command's output
+  { clue: 'RUN ', line: /^> \[.+\] RUN .*:$/, below: TROUBLE },
   // Gradle, Maven, pytest, CTest, Sphinx
   { clue: 'wrong', line: /^\* What went wrong:/ },
   { clue: 'ERR', line: /^\[ERROR\] Failed to execute goal / },
@@ -65,6 +70,7 @@ export const SUMMARY_RULES: Rule[] = [
 export const GENERIC_RULES: Rule[] = [
   { clue: 'rror', line: /^(?:\S+: )?\[?[Ee]rror\]?[: ] *\S/ },
   { clue: 'ERR', line: /^(?:\S+ +){0,3}\[?ERROR\]?[: ] *\S/ },
+  { clue: 'fatal', line: /^fatal(?: error)?: / },
   { clue: 'FATAL', line: /\bFATAL\b/ },
   { clue: 'FAIL', line: /^\[?FAIL(?:ED|URE)?\b\]?[: ] *\S/ },
   { clue: 'ail', line: /^(?:\S+: )?[Ff]ailed to \w/ },
@@ -80,6 +86,7 @@ export const RELAYED_FAILURES: RegExp[] = [
   /\b(?:exit(?:ed)?(?: with)?(?: error| exit| non-zero)? ?(?:code|status)|non-zero (?:exit|code)|exited \(\d)/i,
   /\b(?:ELIFECYCLE|Command failed|Lifecycle script|run failed|subcommand failed|could not compile)\b/,
   /^(?:\S+ )?(?:build|job|tests?) fail(?:ed|ure)\b|\bsee (?:the )?(?:console output|logs?|above)\b/i,
+  /^npm (?:ERR!|error) (?!code E|Missing script)|^\S*make\S*: \*\*\* \[|^(?:npm )?warn/i,
   /^❌\s+Failure - |\[runner\]: |^The operation was canceled|\bdid not complete successfully/,
   /^\[ERROR\] (?:-> \[Help|\[Help|To see the full|Re-run Maven|For more information|After correcting| *mvn )/,
 ];

@@ -9,4 +9,6 @@ export interface Rule {
   below?: RegExp;
   /** The same for a tool that prints the reason first: the nearest such line above. */
   above?: RegExp;
+  /** Matches at most this many lines apart follow from one another, so the first of them is the cause. */
+  cascade?: number;
 }

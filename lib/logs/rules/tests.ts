@@ -25,7 +25,7 @@ export const TEST_RULES: Rule[] = [
   { clue: 'FAIL', line: /^(?:Chrome|Firefox|Safari|Headless)\b.*\) (?!.*Executed \d).+ FAILED$/ },
   { clue: 'rror', line: /^error: (?:expect\(|AssertionError: )/ },
   // pytest, unittest and Django, doctest
-  { clue: 'E   ', line: /^E {3,}\S/ },
+  { clue: 'E   ', line: /^E {3,}\S/, cascade: 3 },
   { clue: 'FAIL', line: /^FAIL: \w+ \([\w.]+\)/, below: THROWN },
   { clue: 'ERR', line: /^ERROR: [\w.]+ \([\w.]+\)/, below: THROWN },
   { clue: 'ail', line: /^Failed example:$/ },
@@ -34,8 +34,8 @@ export const TEST_RULES: Rule[] = [
   { clue: 'FAIL', line: /^\[FAILED\] (?!in \[)/ },
   { clue: 'RACE', line: /^WARNING: DATA RACE/ },
   // cargo test, nextest
-  { clue: 'stdout', line: /^---- .+ stdout ----$/, below: /panicked at|^Error: |^error/ },
-  { clue: 'FAIL', line: /^(?:TRY \d+ )?FAIL \[ *[\d.]+s\] /, below: /panicked at|^Error: |^error/ },
+  { clue: 'stdout', line: /^---- .+ stdout ----$/, below: /panicked at|^Error: / },
+  { clue: 'FAIL', line: /^(?:TRY \d+ )?FAIL \[ *[\d.]+s\] /, below: /panicked at|^Error: / },
   // Maven Surefire, Gradle, ScalaTest, MUnit, clojure.test
   { clue: '<<<', line: /^(?!.*Tests run:).+<<< (?:FAILURE|ERROR)!/ },
   { clue: 'FAIL', line: /^(?!> Task)\S.* > .+ FAILED$/ },
