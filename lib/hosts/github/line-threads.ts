@@ -5,7 +5,6 @@ import type { LineThread } from '../../model/thread';
 import type { ClientParts } from '../client';
 import { readList } from '../paging';
 import { pullPath } from '../paths';
-import { inTimeOrder } from '../thread-order';
 import { id, listingOf, numberOrNull, orNull, text, time } from '../wire';
 import { FULL_PAGE, person } from './wire';
 
@@ -50,7 +49,7 @@ export const listLineComments = (parts: ClientParts, ref: PullRef): Promise<Line
 export function lineThreadsOf(comments: LineComment[]): LineThread[] {
   const threads: LineThread[] = [];
   const threadOf = new Map<string, LineThread>();
-  for (const comment of inTimeOrder(comments)) {
+  for (const comment of comments) {
     const entry = { id: comment.id, author: comment.user, createdAt: comment.created_at };
     const parentId = comment.in_reply_to_id ?? comment.id;
     const thread = threadOf.get(parentId) ?? {
