@@ -2,13 +2,11 @@ import * as z from 'zod';
 import type { PullRef } from '../../model/pull';
 import type { ThreadEvent, ThreadItem } from '../../model/thread';
 import type { ClientParts } from '../client';
-import { issuePath } from '../paths';
-import { readJson } from '../read';
 import { inTimeOrder } from '../thread-order';
-import { arrayOf, flag, id, orNull, text, textOrNull, time } from '../wire';
+import { arrayOf, flag } from '../wire';
 import { lineThreadsOf, listLineComments } from './line-threads';
 import { listReviewRows, submittedOf, type SubmittedReview } from './reviews';
-import { nullableListingOf, person } from './wire';
+import { readTimeline, type Entry } from './timeline';
 
 const EVENTS = new Map<string, ThreadEvent['event']>([
   ['pull_push', 'pushed'],
@@ -21,24 +19,6 @@ const EVENTS = new Map<string, ThreadEvent['event']>([
   ['merge_pull', 'merged'],
   ['delete_branch', 'branchDeleted'],
 ]);
-
-const named = orNull(z.object({ name: z.string() }));
-
-const entrySchema = z.object({
-  id,
-  type: z.string(),
-  user: person,
-  body: text,
-  created_at: time,
-  review_id: orNull(id),
-  assignee: orNull(z.object({ login: z.string() })),
-  assignee_team: named,
-  removed_assignee: flag,
-  label: named,
-  new_title: textOrNull,
-});
-const timelineSchema = nullableListingOf(entrySchema);
-type Entry = z.infer<typeof entrySchema>;
 
 const pushSchema = z.object({ is_force_push: flag, commit_ids: arrayOf(z.string()) });
 
@@ -82,9 +62,8 @@ async function readReviews(parts: ClientParts, ref: PullRef) {
 }
 
 export async function listThread(parts: ClientParts, ref: PullRef): Promise<ThreadItem[]> {
-  const [{ rows: timeline }, { reviews, lineComments }] = await Promise.all([
-    // Pages are filtered after they are cut, so their end cannot be told. With no page, everything comes.
-    readJson(parts, { url: `${issuePath(ref)}/timeline` }, timelineSchema),
+  const [timeline, { reviews, lineComments }] = await Promise.all([
+    readTimeline(parts, ref),
     readReviews(parts, ref),
   ]);
 
