@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -8,15 +8,28 @@ export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
 
 export const makeSecret = () => randomBytes(24).toString('hex');
 
-/** Starts a service as its npm script does. Rejects with its output when it refuses to start. */
-export function startService(name: 'relay' | 'log-proxy' | 'log-helper', env: Env) {
-  return startProcess(`server/${name}/main.ts`, env);
+const ROOT = join(__dirname, '../../..');
+
+let buildDirectory: string | undefined;
+
+/** Each test worker builds into a folder of its own, so that none reads a file that another is writing. */
+function buildServices() {
+  const { VITEST_POOL_ID, TEST_PARALLEL_INDEX = 'main' } = process.env;
+  const directory = `dist/tests/${VITEST_POOL_ID ? `vitest-${VITEST_POOL_ID}` : TEST_PARALLEL_INDEX}`;
+  execSync(`npm run build --workspace server -- --outdir=${directory}`, { cwd: ROOT });
+  return `server/${directory}`;
 }
 
-/** Runs a file with only these variables, on a free loopback port, and waits until it prints that port. */
-export async function startProcess(file: string, env: Env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', file], {
-    cwd: join(__dirname, '../../..'),
+/** Builds and starts a service as its npm script does. Rejects with its output when it refuses to start. */
+export function startService(name: 'relay' | 'log-proxy' | 'log-helper', env: Env) {
+  buildDirectory ??= buildServices();
+  return startNode([`${buildDirectory}/${name}/main.js`], env);
+}
+
+/** Runs Node with only these variables, on a free loopback port, and waits until it prints that port. */
+export async function startNode(args: string[], env: Env) {
+  const child = spawn(process.execPath, args, {
+    cwd: ROOT,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
   const killOnExit = () => child.kill('SIGKILL');
@@ -35,7 +48,7 @@ export async function startProcess(file: string, env: Env) {
       child.stdout.off('data', findPort);
       resolve(Number(found[1]));
     });
-    void exited.then((code) => reject(new Error(`${file} exited with ${code}: ${output}`)));
+    void exited.then((code) => reject(new Error(`${args.at(-1)} exited with ${code}: ${output}`)));
   });
 
   return {
