@@ -1,4 +1,5 @@
 import { bodyLimit } from 'hono/body-limit';
+import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
 import { createApp, parseInput, Refusal } from '../shared/app';
 import { jsonText } from '../shared/config';
@@ -16,12 +17,14 @@ const PROVIDER_NAMES = { ios: 'APNs key for iOS', android: 'FCM service account 
 const deviceBody = jsonText.pipe(device);
 
 function limitBody(maxSize: number, label: string) {
-  return bodyLimit({
+  const limit = bodyLimit({
     maxSize,
     onError() {
       throw new Refusal(413, 'too_large', `The body is larger than ${label}.`);
     },
   });
+  // Node holds a body to its declared length, and reads it much faster when bodyLimit has not touched it.
+  return except((c) => Number(c.req.header('Content-Length')) <= maxSize, limit);
 }
 
 export function createRelayApp(config: RelayConfig, store: Store, providers: Providers) {
@@ -32,7 +35,7 @@ export function createRelayApp(config: RelayConfig, store: Store, providers: Pro
   app.post('/webhook', limitBody(5 * 1024 * 1024, '5 MB'), async (c) => {
     const pull = parseOpenedPull(await readSignedWebhook(c.req, config.WEBHOOK_SECRET), config.PUSH_TITLES);
     if (!pull) return c.json({ status: 'ignored' });
-    const pushes = await store.announce(pull, audienceOf(pull, config.RELAY_KEYS));
+    const pushes = await store.announce({ ...pull, keyDigests: audienceOf(pull, config.RELAY_KEYS) });
     return pushes === null ? c.json({ status: 'duplicate' }) : c.json({ status: 'queued', pushes }, 202);
   });
 

@@ -73,7 +73,7 @@ function isPublic(repository: z.output<typeof openedEvent>['repository']) {
 }
 
 function shorten(title: string) {
-  // PostgreSQL refuses a NUL, and cutting by code point keeps an emoji whole.
-  const characters = [...title.slice(0, 4 * TITLE_LIMIT).replace(/\p{Cc}/gu, ' ')];
+  // PostgreSQL refuses a NUL and half a surrogate pair, so the cut is by code point too.
+  const characters = [...title.slice(0, 4 * TITLE_LIMIT).replace(/[\p{Cc}\p{Cs}]/gu, ' ')];
   return characters.slice(0, TITLE_LIMIT).join('') + (characters.length > TITLE_LIMIT ? '…' : '');
 }

@@ -3,7 +3,7 @@ import { Logger, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { log } from '../shared/log';
 import { createPool } from '../shared/postgres';
 
-const CONCURRENCY = 6;
+const CONCURRENCY = 4;
 const BATCH_DELAY_MS = 50;
 
 /** Passes on the queue's warnings and errors, less their stack traces. */
@@ -14,7 +14,7 @@ export const queueLogger = new Logger(() => (level, message) => {
 /** Works on queued jobs until `signal` aborts or the database fails. Jobs under way are finished first. */
 export async function workQueue(databaseUrl: string, taskList: TaskList, signal: AbortSignal) {
   // A pool of its own, so that a backlog never makes a webhook wait for a connection.
-  const pgPool = createPool(databaseUrl, { max: CONCURRENCY });
+  const pgPool = createPool(databaseUrl, { max: CONCURRENCY + 2 });
   const events: WorkerEvents = new EventEmitter();
   let abortListener: Disposable | undefined;
   const shouldStop = new Promise((resolve) => {

@@ -1,11 +1,37 @@
 import type { Pool, QueryResultRow } from 'pg';
 import { Refusal } from '../shared/app';
+import { batched } from './batched';
 import type { OpenedPull } from './opened-pull';
 import type { Device } from './push/provider';
 
 export const DELIVER_TASK = 'deliver';
 // The queue waits e^n seconds after attempt n, six hours at most, so these span about a day.
 const MAX_ATTEMPTS = 13;
+
+const ANNOUNCE = `
+  with incoming as (
+    select * from json_to_recordset($1) as (
+      id text, host text, owner text, repo text, number integer, author text, title text, "keyDigests" text[]
+    )
+  ), saved as (
+    insert into events (id, host, owner, repo, number, author, title)
+    -- In one order everywhere, so that two instances with the same events cannot deadlock.
+    select id, host, owner, repo, number, author, title from incoming order by id
+    on conflict do nothing
+    returning id
+  ), pushes as (
+    select saved.id as "eventId", devices.id as "deviceId"
+    from saved join incoming using (id) join devices on key_digest = any("keyDigests")
+  ), jobs as (
+    select payload from graphile_worker.add_jobs(array(
+      select json_populate_record(
+        null::graphile_worker.job_spec,
+        json_build_object('identifier', '${DELIVER_TASK}', 'payload', pushes, 'max_attempts', ${MAX_ATTEMPTS})
+      )
+      from pushes
+    ))
+  )
+  select id, count(payload) as pushes from saved left join jobs on payload ->> 'eventId' = id group by id`;
 
 /** A job holds only ids, so that the queue's rows and messages never show a device token. */
 export interface DeliveryJob {
@@ -42,30 +68,18 @@ export function createStore(pool: Pool) {
       ]),
 
     /**
-     * Saves the event and queues a push for each device of these keys, all or nothing.
+     * Saves the event and queues a push for each device of its keys, all or nothing.
      * Gives the number of pushes, or null for an event that is already known.
+     * Batched, because adding a job notifies, and PostgreSQL commits such transactions one at a time.
      */
-    async announce(pull: OpenedPull, keyDigests: string[]) {
-      const [saved] = await query<{ pushes: number }>(
-        `with event as (
-           insert into events (id, host, owner, repo, number, author, title)
-           values ($1, $2, $3, $4, $5, $6, $7)
-           on conflict do nothing
-           returning id
-         )
-         select (
-           select count(graphile_worker.add_job(
-             '${DELIVER_TASK}',
-             json_build_object('eventId', event.id, 'deviceId', devices.id),
-             max_attempts => ${MAX_ATTEMPTS}
-           ))
-           from devices where key_digest = any($8)
-         ) as pushes
-         from event`,
-        [pull.id, pull.host, pull.owner, pull.repo, pull.number, pull.author, pull.title, keyDigests],
-      );
-      return saved?.pushes ?? null;
-    },
+    announce: batched(async (events: (OpenedPull & { keyDigests: string[] })[]) => {
+      const byId = new Map(events.map((event) => [event.id, event]));
+      const saved = await query<{ id: string; pushes: number }>(ANNOUNCE, [
+        JSON.stringify([...byId.values()]),
+      ]);
+      const pushes = new Map(saved.map((row) => [byId.get(row.id), row.pushes]));
+      return events.map((event) => pushes.get(event) ?? null);
+    }),
 
     /** Undefined once the device or the event is gone. */
     async readDelivery({ eventId, deviceId }: DeliveryJob) {
