@@ -2,6 +2,7 @@ import { plainLine } from './line';
 import { createMatcher, lineHeadAt, toolLineAt, type Match } from './match-rules';
 import { DIAGNOSTIC_RULES, FINDING_RULES } from './rules/diagnostics';
 import { FATAL_RULES, GENERIC_RULES, RELAYED_FAILURES, SUMMARY_RULES, TROUBLE } from './rules/fatal';
+import type { Rule } from './rules/rule';
 import { TEST_RULES } from './rules/tests';
 import { countLeading, countLines, lineEndAt, lineStartAt, type Span } from './scan';
 
@@ -16,6 +17,7 @@ const FAR_RULES = REPORT_RULES.filter(({ clue }) => ['FAIL', 'rror', '●', 'E  
 
 const REASON_LINES = 120;
 const RECENT_LINES = 150;
+const SCREEN_LINES = 40;
 const LAST_WORDS_LINES = 10;
 const MOST_TRIED = 20;
 
@@ -43,10 +45,8 @@ function* linesFrom({ text, step }: Search, start: number, direction: 'above' | 
 /** Where the card starts so that it holds the reason, and the matched line too if both fit. */
 function reasonFor(search: Search, { start, rule }: Match): number | undefined {
   if (!rule.below && !rule.above) return start;
-  // Where the reason may be on either side, one that does not follow at once belongs to the next test.
-  const linesBelow = rule.below ? (rule.above ? CAUSE_LINES : REASON_LINES) : 0;
   let distance = 0;
-  for (const at of linesFrom(search, start, 'below', linesBelow)) {
+  for (const at of linesFrom(search, start, 'below', rule.below ? REASON_LINES : 0)) {
     distance++;
     if (rule.below?.test(toolLineAt(search.text, at))) return distance < CAUSE_LINES ? start : at;
   }
@@ -62,7 +62,8 @@ function firstOfRun({ text }: Search, matches: Match[], last: Match): Match {
   for (const before of matches.slice(0, matches.indexOf(last)).reverse()) {
     const linesTo = ({ start }: Match) => countLines(text, { start: before.start, end: start });
     const follows = before.rule === first.rule && linesTo(first) <= (first.rule.cascade ?? 0);
-    if (!follows && linesTo(last) >= CAUSE_LINES) break;
+    const fitsCard = !before.rule.above && linesTo(last) < CAUSE_LINES;
+    if (!follows && !fitsCard) break;
     first = before;
   }
   return first;
@@ -96,29 +97,25 @@ export function findCause(text: string, step: Span, marker: number | null): numb
   if (marker === null) return nearest(search, reports) ?? null;
 
   const isOwn = (at: number) => !isRelayed(toolLineAt(text, at));
-  const recentLines = [...linesFrom(search, marker, 'above', RECENT_LINES)];
-  const isRecent = (match: Match) => match.start >= (recentLines.at(-1) ?? marker);
-  const fatal = near(FATAL_RULES).filter((match) => isOwn(match.start));
+  const own = (rules: Rule[]) => near(rules).filter((match) => isOwn(match.start));
+  const linesAbove = [...linesFrom(search, marker, 'above', RECENT_LINES)];
+  const within = (lines: number, matches: Match[]) =>
+    matches.filter((match) => match.start >= (linesAbove[lines - 1] ?? step.start));
+
+  const named = own([...FINDING_RULES, ...FATAL_RULES]);
   const markerLine = plainLine(lineHeadAt(text, marker));
-  const isSpecific = ANNOTATION_OF_FILE.test(markerLine) || fatal.some((match) => match.start === marker);
+  if (ANNOTATION_OF_FILE.test(markerLine) || named.some((match) => match.start === marker)) return marker;
 
   return (
-    (isSpecific ? marker : undefined) ??
     nearest(search, reports) ??
-    nearest(
-      search,
-      [...near(FINDING_RULES), ...fatal].filter(isRecent).sort((a, b) => a.start - b.start),
-    ) ??
+    nearest(search, within(RECENT_LINES, named)) ??
     nearest(search, far(FAR_RULES)) ??
     nearest(search, near(SUMMARY_RULES)) ??
     (ANNOTATION.test(markerLine) && isOwn(marker) ? marker : undefined) ??
-    nearest(
-      search,
-      near(GENERIC_RULES).filter((match) => isRecent(match) && isOwn(match.start)),
-    ) ??
-    nearest(search, near(FINDING_RULES)) ??
-    nearest(search, fatal) ??
-    recentLines.slice(0, LAST_WORDS_LINES).find((at) => TROUBLE.test(toolLineAt(text, at)) && isOwn(at)) ??
+    nearest(search, within(SCREEN_LINES, own(GENERIC_RULES))) ??
+    linesAbove.slice(0, LAST_WORDS_LINES).find((at) => TROUBLE.test(toolLineAt(text, at)) && isOwn(at)) ??
+    nearest(search, named) ??
+    nearest(search, within(RECENT_LINES, own(GENERIC_RULES))) ??
     reports[0]?.start ??
     null
   );

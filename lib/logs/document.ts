@@ -93,7 +93,8 @@ export function parseLog(text: string, recordedSteps: LogStep[] = []): LogDocume
   const errors = new Set(linesOf(ERROR_MARKERS));
   if (location.failureLine !== null) errors.add(location.failureLine);
   const errorLines = [...errors].sort((a, b) => a - b);
-  return { text, lineStarts, ...location, errorLines, steps, groups, groupEnds: new Set(ends) };
+  const groupEnds = new Set(ends.filter((line) => line !== location.failureLine));
+  return { text, lineStarts, ...location, errorLines, steps, groups, groupEnds };
 }
 
 export const rawLineOf = ({ text, lineStarts }: LogDocument, line: number): string =>

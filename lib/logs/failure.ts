@@ -2,7 +2,7 @@ import { findCause } from './cause';
 import { ERROR_MARKERS, firstMarked } from './markers';
 import { countLines, lineStartAt, skipLines, type Span } from './scan';
 import type { LogStep } from './source';
-import { findSteps } from './steps';
+import { stepAround } from './steps';
 
 /** Lines are 0-based, after splitting on `\r?\n`. */
 export interface FailureLocation {
@@ -28,10 +28,7 @@ function knownFailedStep(text: string, { firstLine, lineCount }: LogStep): Faile
 function markedStep(text: string): FailedStep {
   const span = { start: 0, end: text.length };
   const marker = firstMarked(text, ERROR_MARKERS, span);
-  if (marker === null) return { span, marker };
-  const starts = findSteps(text, span).map(({ start }) => start);
-  const start = starts.filter((offset) => offset <= marker).pop() ?? span.start;
-  return { span: { start, end: starts.find((offset) => offset > marker) ?? span.end }, marker };
+  return { span: marker === null ? span : stepAround(text, marker), marker };
 }
 
 /** `steps` are the host's own record of the job, where it gives one. */

@@ -17,7 +17,7 @@ export const ERROR_MARKERS: Marker[] = [
   { clue: "exitcode '", line: /^(?:\S+ +\[runner\]: )?exitcode '(?!0')-?\d+': / },
   { clue: 'RUN exit status', line: /^(?:\S+ +\[runner\]: .*)?RUN exit status [1-9]/ },
   { clue: 'context canceled', line: /^\S+ +\[runner\]: context canceled/ },
-  { clue: 'maximum run time', line: /exceeds the maximum run time/ },
+  { clue: 'maximum run time', line: /^.{0,20}\brunner\b.{0,60} exceeds the maximum run time/ },
   { clue: 'Job failed', line: /^\s*🏁\s+Job failed/ },
 ];
 

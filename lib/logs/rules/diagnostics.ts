@@ -31,10 +31,10 @@ export const DIAGNOSTIC_RULES: Rule[] = [
   { clue: 'MD0', line: /^\S+\.md:\d+(?::\d+)? (?:error )?MD\d+\// },
   { clue: '━━', line: /^\S+ (?:lint\/\S+|format|parse|assist\/\S+|organizeImports) .*━$/, below: /^[×✖] / },
   { clue: '×', line: /^× [\w-]+\([\w/-]+\): / },
-  // webpack, esbuild, Vite and Rollup, Next.js, Svelte
-  { clue: 'ERR', line: /^ERROR in \S|^[✘X] \[ERROR\] / },
+  // webpack, esbuild, Vite and Rollup, Next.js
+  { clue: 'ERR', line: /^ERROR in \S|^\S+\.\w+:\d+:\d+: ERROR: |^[✘X] \[ERROR\] / },
   { clue: 'found', line: /^Module not found: / },
-  { clue: 'rror', line: /^error during build:|^Type error: / },
+  { clue: 'rror', line: /^error during build:|^Build failed with \d+ errors?:|^Type error: / },
   // Ruff, Flake8, Pylint, RuboCop, Psalm, PHP, PHP_CodeSniffer, PHPStan
   { clue: '.py', line: /^\S+\.pyi?:\d+:\d+: [A-Z]{1,5}\d{3,4}\b/ },
   { clue: '-->', line: /^--> \S+\.pyi?:\d+:\d+$/, above: /^(?:[A-Z]{1,5}\d{3,4} |invalid-syntax)/ },

@@ -47,6 +47,13 @@ export const FATAL_RULES: Rule[] = [
   { clue: 'CONFLICT', line: /^CONFLICT \(/ },
   { clue: 'rror', line: /^(?:docker: )?Error response from daemon: / },
   { clue: 'ail', line: /\bfailed to solve: (?!.*did not complete successfully)/ },
+  // Downloads and deployments
+  { clue: 'curl: ', line: /^curl: \(\d+\) / },
+  { clue: 'wget: ', line: /^wget: (?:server returned|unable to|bad address|can't)/ },
+  { clue: 'ERR', line: /\bERROR [45]\d\d: / },
+  { clue: 'denied', line: /: Permission denied \(publickey|^denied: |^remote: Permission to .+ denied/ },
+  { clue: 'rror', line: /^An error occurred \(\w+\) when calling |^Error from server\b/ },
+  { clue: 'FAIL', line: /^fatal: \[.+\]: FAILED! |^Error: (?:UPGRADE|INSTALLATION) FAILED: / },
   // The shell and the machine
   { clue: 'found', line: /: command not found$|^\S*sh: (?:line )?\d+: \S+ not found$/ },
   { clue: 'recognized', line: /' is not recognized as / },
@@ -76,17 +83,18 @@ export const GENERIC_RULES: Rule[] = [
   { clue: 'ail', line: /^(?:\S+: )?[Ff]ailed to \w/ },
   { clue: 'not ', line: /^(?:\S+: )?(?:[Cc]ould not|[Cc]annot) \w/ },
   { clue: 'No ', line: /: No such file or directory$/ },
+  { clue: 'Killed', line: /^Killed$|^\S+: line \d+: +\d+ Killed\b/ },
   { clue: '❌', line: /^❌ *\S/ },
   { clue: '✖', line: /^✖ \S/ },
   { clue: '✗', line: /^✗ \S/ },
 ];
 
-/** Lines that only pass on the failure of something else, and so are never the cause. */
+/** Lines that only warn, or pass on the failure of something else, and so are never the cause. */
 export const RELAYED_FAILURES: RegExp[] = [
-  /\b(?:exit(?:ed)?(?: with)?(?: error| exit| non-zero)? ?(?:code|status)|non-zero (?:exit|code)|exited \(\d)/i,
-  /\b(?:ELIFECYCLE|Command failed|Lifecycle script|run failed|subcommand failed|could not compile)\b/,
+  /\b(?:exit(?:ed)?(?: with)?(?: error| exit| non-zero)? ?(?:code|status)|non-zero (?:exit|code)|exited (?:\(|with )\d)/i,
+  /\b(?:ELIFECYCLE|Command failed|Lifecycle script|run failed|Task failed|subcommand failed|could not compile)\b/,
   /^(?:\S+ )?(?:build|job|tests?) fail(?:ed|ure)\b|\bsee (?:the )?(?:console output|logs?|above)\b/i,
-  /^npm (?:ERR!|error) (?!code E|Missing script)|^\S*make\S*: \*\*\* \[|^(?:npm )?warn/i,
+  /^npm (?:ERR!|error) (?!code E|Missing script)|^\S*make\S*: \*\*\* \[|^(?:npm )?warn|^##\[(?:group|warning)\]/i,
   /^❌\s+Failure - |\[runner\]: |^The operation was canceled|\bdid not complete successfully/,
   /^\[ERROR\] (?:-> \[Help|\[Help|To see the full|Re-run Maven|For more information|After correcting| *mvn )/,
 ];

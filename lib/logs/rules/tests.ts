@@ -30,7 +30,8 @@ export const TEST_RULES: Rule[] = [
   { clue: 'ERR', line: /^ERROR: [\w.]+ \([\w.]+\)/, below: THROWN },
   { clue: 'ail', line: /^Failed example:$/ },
   // go test, gotestsum, Ginkgo, the race detector
-  { clue: 'FAIL', line: /^(?:---|===) FAIL: /, below: GO_REPORT, above: GO_REPORT },
+  { clue: 'FAIL', line: /^(?:---|===) FAIL: /, next: GO_REPORT },
+  { clue: 'FAIL', line: /^--- FAIL: /, above: GO_REPORT },
   { clue: 'FAIL', line: /^\[FAILED\] (?!in \[)/ },
   { clue: 'RACE', line: /^WARNING: DATA RACE/ },
   // cargo test, nextest
