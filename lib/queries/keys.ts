@@ -22,6 +22,7 @@ export const keys = {
   detail: (ref: PullRef) => [...pull(ref), 'detail'] as const,
   reviews: (ref: PullRef) => [...pull(ref), 'reviews'] as const,
   thread: (ref: PullRef) => [...pull(ref), 'thread'] as const,
+  signedImage: (ref: PullRef, url: string) => [...pull(ref), url, 'signedImage'] as const,
   files: (ref: PullRequest) => [...head(ref), 'files', ref.baseRef] as const,
   checks: (ref: Parameters<typeof head>[0]) => [...head(ref), 'checks'] as const,
   /** A check's log and annotations change when it finishes. */

@@ -1,0 +1,64 @@
+import type { Host, HostKind } from '../model/host';
+import type { Link, Reference } from './tree';
+
+/** The pull request that a text was written on. Its relative addresses and references start from there. */
+export type Site = Pick<Host, 'kind' | 'baseUrl'> & Reference;
+
+const repoUrl = ({ baseUrl, owner, repo }: Site) => `${baseUrl}/${owner}/${repo}`;
+
+interface Layout {
+  resolve(site: Site, address: string): URL;
+  teamsPath: string;
+}
+
+const LAYOUTS: Record<HostKind, Layout> = {
+  github: {
+    resolve: (site, address) => new URL(address, `${repoUrl(site)}/pull/${site.number}`),
+    teamsPath: 'orgs',
+  },
+  gitea: {
+    // Gitea starts from the repository even after a slash, as in an upload's `/attachments/ID`.
+    resolve: (site, address) => new URL(address.replace(/^\/(?!\/)/, './'), `${repoUrl(site)}/`),
+    teamsPath: 'org',
+  },
+};
+
+function resolve(site: Site, address: string, schemes: string[]): string | null {
+  if (address === '' || address.startsWith('#')) return null;
+  try {
+    const url = LAYOUTS[site.kind].resolve(site, address);
+    return schemes.includes(url.protocol) ? url.href : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Hosts send `/issues/N` on to the pull request when N is one. */
+const issueUrl = (site: Site) => `${repoUrl(site)}/issues/${site.number}`;
+
+/** Undefined for an address that the app never opens. */
+export function linkTo(site: Site, address: string): Link | undefined {
+  if (/^#./.test(address)) return { url: issueUrl(site) + address };
+  const url = resolve(site, address.trim(), ['https:', 'http:', 'mailto:']);
+  return url === null ? undefined : { url };
+}
+
+export const isEmbeddedImage = (url: string): boolean => /^data:image\/(png|gif|jpeg|webp);base64,/.test(url);
+
+export const imageUrl = (site: Site, address: string): string | null =>
+  isEmbeddedImage(address) ? address : resolve(site, address.trim(), ['https:', 'http:']);
+
+export const referenceLink = (site: Site, reference: Reference): Link => ({
+  url: issueUrl({ ...site, ...reference }),
+  reference,
+});
+
+export const commitLink = (site: Site, sha: string): Link => ({ url: `${repoUrl(site)}/commit/${sha}` });
+
+/** `name` is a login, or `organisation/team`. */
+export function mentionLink({ kind, baseUrl }: Site, name: string): Link {
+  const [owner, team] = name.split('/');
+  return {
+    url: team ? `${baseUrl}/${LAYOUTS[kind].teamsPath}/${owner}/teams/${team}` : `${baseUrl}/${owner}`,
+  };
+}
