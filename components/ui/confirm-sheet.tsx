@@ -10,6 +10,7 @@ interface Props {
   confirmLabel: string;
   onConfirm(): void;
   onClose(): void;
+  tone?: 'danger' | 'primary';
   isBusy?: boolean;
   disabledReason?: string | null;
   /** Where a failure goes. */

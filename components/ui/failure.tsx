@@ -87,6 +87,19 @@ export function FailureBanner({
   return <Notice isBanner {...lookOf(props.failure)} {...words} action={useNextSteps(props)[0]} />;
 }
 
+/** The keychain or the storage refused a change. */
+export function DeviceRefusal() {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="danger"
+      icon={CircleAlert}
+      title={t('common.storage.refused')}
+      detail={t('common.storage.refusedDetail')}
+    />
+  );
+}
+
 /** The `disabledReason` of every control that writes to this host. */
 export function useWriteBlock(hostId: string): string | null {
   const outage = useOutage(hostId);

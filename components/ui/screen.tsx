@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,11 +17,21 @@ export function Screen({ children }: { children: ReactNode }) {
   );
 }
 
+interface PageProps {
+  children: ReactNode;
+  className?: string;
+  /** Scrolls to what is added at the end, such as a result below a form. */
+  showsEnd?: boolean;
+}
+
 /** A scrolling column of readable width, for forms and prose. */
-export function Page({ children, className = 'gap-5' }: { children: ReactNode; className?: string }) {
+export function Page({ children, className = 'gap-5', showsEnd }: PageProps) {
+  const scroller = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={scroller}
+      onContentSizeChange={() => showsEnd && scroller.current?.scrollToEnd()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
     >

@@ -18,11 +18,18 @@ export const VERDICT_TONES = {
   dismissed: 'neutral',
 } as const;
 
-export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+interface Props {
+  label: string;
+  tone?: Tone;
+  numberOfLines?: number;
+  className?: string;
+}
+
+export function Tag({ label, tone = 'neutral', numberOfLines, className = '' }: Props) {
   const { box, color } = TONES[tone];
   return (
-    <View className={`shrink rounded-tag px-2 py-0.5 ${box}`}>
-      <Text size="caption" color={color}>
+    <View className={`shrink rounded-tag px-2 py-0.5 ${box} ${className}`}>
+      <Text size="caption" color={color} numberOfLines={numberOfLines}>
         {label}
       </Text>
     </View>

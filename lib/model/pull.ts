@@ -8,6 +8,8 @@ export type PullRef = z.infer<typeof pullRefSchema>;
 export const pullKey = ({ hostId, owner, repo, number }: PullRef): string =>
   `${hostId}/${owner.toLowerCase()}/${repo.toLowerCase()}#${number}`;
 
+export const pullName = ({ owner, repo, number }: PullRef): string => `${owner}/${repo} #${number}`;
+
 export const refOf = ({ hostId, owner, repo, number }: PullRef): PullRef => ({ hostId, owner, repo, number });
 
 const pullBasicsSchema = pullRefSchema.extend({

@@ -74,3 +74,10 @@ export function myReviewOf(pull: PullRequest, reviews: Reviews, login: string | 
     isRequested: [...pull.awaiting, ...reviews.awaiting].some((asked) => isSameLogin(asked, login)),
   };
 }
+
+/** On my own pull request this is the reviewers' verdict. On another's it is mine, for this head only. */
+export function isApproved(pull: PullRequest, reviews: Reviews, login: string | null): boolean {
+  if (pull.isMine) return reviewersVerdict(reviews) === 'approved';
+  const { verdict, isOutdated, isRequested } = myReviewOf(pull, reviews, login);
+  return verdict === 'approved' && !isOutdated && !isRequested;
+}

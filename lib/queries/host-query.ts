@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 import type { Connection } from '../connections/connection';
 import type { Priority } from '../connections/gate';
@@ -24,7 +24,7 @@ export interface HostRead<T> {
   staysFreshOnDevice?: boolean;
 }
 
-const cacheIdOf = (key: HostKey) => key.join('/');
+export const cacheIdOf = (key: HostKey): string => key.join('/');
 
 /** Shows what the device has kept, when memory has nothing. */
 export async function restore<T>(
@@ -66,7 +66,15 @@ export type HostQueryOptions<T> = { priority?: Priority } & Pick<
   'enabled' | 'gcTime' | 'refetchInterval' | 'structuralSharing'
 >;
 
-/** After a failed refresh the result has both `data` and `error`: draw the data. */
-export function useHostQuery<T>(hostRead: HostRead<T>, { priority, ...options }: HostQueryOptions<T> = {}) {
-  return useQuery({ ...hostQuery(useRuntime(), hostRead, priority), ...options });
+const NOTHING_YET = { queryKey: [''], queryFn: skipToken, enabled: false } as const;
+
+/** After a failed refresh the result has both `data` and `error`: draw the data. With no read, it waits. */
+export function useHostQuery<T>(
+  hostRead: HostRead<T> | undefined,
+  { priority, ...options }: HostQueryOptions<T> = {},
+) {
+  const runtime = useRuntime();
+  return useQuery<T, Error, T, HostKey>(
+    hostRead ? { ...hostQuery(runtime, hostRead, priority), ...options } : NOTHING_YET,
+  );
 }

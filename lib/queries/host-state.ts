@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { healthStore, HEALTHY, limitOn, networkStore } from '../connections/health';
 import type { Capabilities } from '../hosts/client';
@@ -14,7 +15,15 @@ export function useConnection(hostId: string) {
   return useHost(hostId) && connections.of(hostId);
 }
 
-export const useCan = (hostId: string): Partial<Capabilities> => useConnection(hostId)?.can ?? {};
+/** True below a screen that was reached from Browse, which offers no write even with a token. */
+export const ReadOnlyContext = createContext(false);
+
+export function useCan(hostId: string): Partial<Capabilities> {
+  const can = useConnection(hostId)?.can ?? {};
+  return useContext(ReadOnlyContext)
+    ? { ...can, write: false, commentOnLines: false, rerunJobs: false }
+    : can;
+}
 
 export const useIsMetered = (): boolean => useStore(networkStore, ({ isMetered }) => isMetered);
 

@@ -8,6 +8,7 @@ import { reviewsSchema, type Reviews } from '../model/review';
 import { threadItemSchema, type ThreadItem } from '../model/thread';
 import { hostQuery, useHostQuery, type HostQueryOptions, type HostRead } from './host-query';
 import { keys } from './keys';
+import { refresh } from './refresh';
 import { useRuntime, type Runtime } from './runtime';
 
 const CHECKS_POLL_MS = 10_000;
@@ -71,6 +72,11 @@ export const useReviews = (ref: PullRef) => useHostQuery(reviewsRead(ref));
 export const useThread = (ref: PullRef) => useHostQuery(threadRead(ref));
 export const useFiles = (pull: PullRequest) => useHostQuery(filesRead(pull));
 
+export const pollWhileRunning =
+  (everyMs: number) =>
+  ({ state }: { state: { data?: CheckList } }) =>
+    state.data?.checks.some(isRunning) ? everyMs : false;
+
 /** With `poll`, reads again for as long as a check is running. */
 export const useChecks = (
   pull: PullHead,
@@ -78,19 +84,10 @@ export const useChecks = (
 ) =>
   useHostQuery(checksRead(pull), {
     ...options,
-    refetchInterval: ({ state }) => (poll && state.data?.checks.some(isRunning) ? CHECKS_POLL_MS : false),
-  });
-
-const CHANGEABLE: unknown[] = ['detail', 'reviews', 'thread', 'checks', 'mergeRules'];
-
-/** Reads again what can change without a push, and whatever failed. Diffs and logs are left alone. */
-export const refreshPull = ({ queryClient }: Runtime, ref: PullRef): Promise<void> =>
-  queryClient.invalidateQueries({
-    queryKey: keys.pull(ref),
-    predicate: ({ queryKey, state }) => CHANGEABLE.includes(queryKey.at(-1)) || state.status === 'error',
+    refetchInterval: poll ? pollWhileRunning(CHECKS_POLL_MS) : false,
   });
 
 export function useRefreshPull(ref: PullRef): () => Promise<void> {
   const runtime = useRuntime();
-  return () => refreshPull(runtime, ref);
+  return () => refresh(runtime, keys.pull(ref));
 }

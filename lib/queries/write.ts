@@ -4,7 +4,9 @@ import { failureOf, type Failure } from '../http/failure';
 import { pullKey, type PullRef } from '../model/pull';
 import { unanswered } from '../storage/unanswered';
 import { hostQuery, type HostRead } from './host-query';
-import { readAnew, refreshPull } from './pull-reads';
+import { keys } from './keys';
+import { readAnew } from './pull-reads';
+import { refresh } from './refresh';
 import { useRuntime, type Runtime } from './runtime';
 
 interface Write<Input, Evidence> {
@@ -51,8 +53,10 @@ async function sendOnce<Input, Evidence>(
   await unanswered.remove(id);
 }
 
+const underWay = new Map<string, Promise<boolean>>();
+
 export interface Writer<Input> {
-  /** Resolves to whether it arrived. A call made while another is under way sends nothing. */
+  /** Resolves to whether it arrived. A call made while another is under way joins that one. */
   send(input: Input): Promise<boolean>;
   isSending: boolean;
   failure: Failure | null;
@@ -65,15 +69,22 @@ export function useWrite<Input, Evidence>(ref: PullRef, write: Write<Input, Evid
   const { mutateAsync, error } = useMutation({
     mutationKey,
     mutationFn: (input: Input) => sendOnce(runtime, ref, write, input),
-    onSettled: () => void refreshPull(runtime, ref),
+    onSettled: () => void refresh(runtime, keys.pull(ref)),
   });
   return {
-    send: async (input) =>
-      runtime.queryClient.isMutating({ mutationKey }) === 0 &&
-      mutateAsync(input).then(
-        () => true,
-        () => false,
-      ),
+    send(input) {
+      const id = mutationKey.join('/');
+      const outcome =
+        underWay.get(id) ??
+        mutateAsync(input)
+          .then(
+            () => true,
+            () => false,
+          )
+          .finally(() => underWay.delete(id));
+      underWay.set(id, outcome);
+      return outcome;
+    },
     isSending: useIsMutating({ mutationKey }) > 0,
     failure: error && failureOf(error),
   };

@@ -73,6 +73,8 @@ export const cache = {
     for (const id of unwrap(order ?? '', orderSchema) ?? []) sizes.get(id);
   },
 
+  has: (id: string): boolean => sizes.has(id),
+
   async read<T>(id: string, schema: z.ZodType<T>): Promise<{ value: T; savedAt: number } | undefined> {
     const size = sizes.get(id);
     if (size === undefined) return undefined;

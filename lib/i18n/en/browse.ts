@@ -1,1 +1,19 @@
-export const browse = {};
+export const browse = {
+  title: 'Browse',
+  host: 'Host',
+  otherHost: 'Other',
+  address: 'Server address',
+  repo: 'Repository',
+  repoHint: 'owner/repo, or paste a link',
+  show: 'Show pull requests',
+  repoInvalid: 'Enter a repository as owner/repo, or paste a link to it.',
+  noServer: 'No GitHub, Gitea or Forgejo server answered at that address.',
+  intro: 'Read any public repository',
+  introDetail: 'No token is needed. A pasted pull request link opens at once.',
+  recent: 'Recent',
+  listing: 'Open pull requests · read-only',
+  follow: 'Follow',
+  followHint: 'Lists this repository in the Inbox’s Open queue.',
+  none: 'No open pull requests',
+  noneDetail: 'Paste a link to read a closed or merged one.',
+};

@@ -4,6 +4,7 @@ export const common = {
   dismiss: 'Dismiss',
   save: 'Save',
   retry: 'Retry',
+  refresh: 'Refresh',
   test: 'Test',
   loading: 'Loading',
   offline: 'Offline',
@@ -36,6 +37,8 @@ export const common = {
     unreadable: 'Saved data could not be read',
     unreadableDetail:
       'Nothing has been changed or deleted. Unlock the phone or free some space, then try again.',
+    refused: 'This phone did not store the change',
+    refusedDetail: 'Unlock it or free some space, then try again.',
     full: 'This phone’s storage is full. Your latest changes are kept only until the app closes.',
   },
   crashed: 'This screen could not be drawn',

@@ -1,0 +1,17 @@
+import { useLocales } from 'expo-localization';
+import { useLayoutEffect } from 'react';
+import { i18n } from '@/lib/i18n/i18n';
+import { LANGUAGES } from '@/lib/i18n/languages';
+import { languageSetting } from '@/lib/storage/settings';
+
+/** Applies the chosen language, or the first of the phone's languages that the app speaks. */
+export function useLanguage(): void {
+  const chosen = languageSetting.useValue();
+  const [preferred = 'en'] = useLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((code) => code === languageCode),
+  );
+  const language = chosen === 'system' ? preferred : chosen;
+  useLayoutEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [language]);
+}
