@@ -31,4 +31,6 @@ export const keys = {
   ofCheck: (ref: Parameters<typeof head>[0], check: Check, part: 'log' | 'logRoute' | 'annotations') =>
     [...head(ref), 'check', check.id, check.status, part] as const,
   mergeRules: (ref: PullRequest) => [...head(ref), 'mergeRules'] as const,
+  guestAccess: (ref: PullRef) => [...pull(ref), 'guestAccess'] as const,
+  notificationPermission: ['device', 'notificationPermission'] as const,
 };

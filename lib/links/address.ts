@@ -1,0 +1,35 @@
+const MAX_LENGTH = 2000;
+const SCHEME = /^([a-z][a-z\d+]*):\/\//i;
+const SERVER = /^(\[[\da-f:.]+\]|[^\s\0-,./:-@[-^`{-\x7f]+(\.[^\s\0-,./:-@[-^`{-\x7f]+)*\.?)(:\d+)?$/i;
+
+/** Drops what comes along when an address is copied from a message. Empty when it is too long to be one. */
+export const tidy = (typed: string): string =>
+  typed.length > MAX_LENGTH
+    ? ''
+    : typed
+        .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
+        .trim()
+        .replace(/^[<"'`]|[>"'`]$/g, '');
+
+/** Splits by hand, because `URL` would resolve `..` and hide it from the caller's checks. */
+export function splitAddress(address: string): { scheme: string | null; segments: string[] } {
+  const [path = ''] = address.replace(SCHEME, '').split(/[?#]/, 1);
+  return {
+    scheme: SCHEME.exec(address)?.[1]?.toLowerCase() ?? null,
+    segments: path.split('/').filter(Boolean),
+  };
+}
+
+/** `name[:port]` in its usual spelling, or null when the text is anything else, such as `user@name`. */
+export function parseServer(text: string, scheme: string): string | null {
+  if (!SERVER.test(text)) return null;
+  try {
+    const { hostname, port } = new URL(`${scheme}://${text}`);
+    return hostname.replace(/\.$/, '') + (port && `:${port}`);
+  } catch {
+    return null;
+  }
+}
+
+/** An owner, a repository or one step of a sub-path. */
+export const isName = (segment: string): boolean => /^[\w.~-]+$/.test(segment) && !/^\.\.?$/.test(segment);
