@@ -18,6 +18,8 @@ export interface Network {
 }
 
 export interface Notifications {
+  /** Never asks the user. */
+  isPermitted(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
   getDeviceToken(): Promise<DeviceToken>;

@@ -1,1 +1,44 @@
-export const push = {};
+export const push = {
+  title: 'Notifications',
+  toggle: 'Push notifications',
+  about:
+    'Hear when a pull request is opened. Pushes come from a relay that you host, which never sees your tokens.',
+  channel: 'New pull requests',
+  relay: 'Your relay',
+  address: 'Relay address',
+  notSet: 'Not set',
+  addressHint:
+    'Paste the address with its key after the #. The key is kept in the keychain and sent only to this relay.',
+  badAddress: 'This is not an address like https://relay.example#KEY.',
+  needsKey: 'The key is missing. Add # and your key after the address.',
+  needsHttps: 'Use https://. Plain HTTP works only on a private network.',
+  notSaved: 'The keychain did not take the key. Unlock the phone and try again.',
+  oldRelayNotTold: 'The previous relay could not be told to stop. Remove your key there to end its pushes.',
+  enterKey: 'Enter key',
+  denied: 'Notifications are blocked',
+  deniedDetail: 'Allow them for Pullfinch in this phone’s settings.',
+  openSettings: 'Open system settings',
+  status: {
+    off: 'Not registered',
+    registering: 'Registering…',
+    registered: 'Registered · {{time}}',
+    failed: 'Registration failed',
+    unregistering: 'Unregistering…',
+    stillRegistered: 'Pushes may arrive until the relay has been told',
+  },
+  problem: {
+    noDeviceToken: 'This phone got no push token',
+    noDeviceTokenDetail:
+      'Check the internet connection. The app must also have been built with push credentials.',
+    keyLost: 'Key missing',
+    keyLostDetail: 'The relay’s key is no longer in this phone’s keychain.',
+    badKey: 'Key not accepted',
+    badKeyDetail: 'The relay does not know this key. Check the part of the address after the #.',
+    unreachable: 'The relay did not answer',
+    unreachableDetail: 'Check your network or VPN, and the address.',
+    notRelay: 'No relay at this address',
+    notRelayDetail: 'Something else answered. Use the relay’s own address, without /webhook.',
+    refused: 'The relay refused',
+    refusedDetail: 'It gave no reason. Its log may say more.',
+  },
+};
