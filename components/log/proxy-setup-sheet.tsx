@@ -10,7 +10,7 @@ const STEPS = [
       'export LOG_HELPER_SECRET=SECRET',
       'export DATABASE_URL=sqlite:/path/to/forgejo.db',
       'export LOG_DIRECTORY=/path/to/actions_log',
-      'npm run log-helper -w server',
+      'npm run log-helper',
     ],
   },
   {
@@ -18,7 +18,7 @@ const STEPS = [
     example: [
       'export LOG_HELPER_SECRET=SECRET',
       `export LOG_PROXY_KEYS='[{"name": "me", "key": "KEY", "repositories": ["owner/*"]}]'`,
-      'npm run log-proxy -w server',
+      'npm run log-proxy',
     ],
   },
   { text: 'log.setup.app', example: ['https://proxy.example#KEY'] },

@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import type { RepoRef } from '../../model/host';
 import type { ClientParts } from '../client';
+import { repoPath } from '../paths';
 import { readJson } from '../read';
 import { count, text } from '../wire';
 
@@ -11,13 +13,17 @@ const MAX_PAGES = 10;
  * repository and the job's 0-based place in the run. Later Gitea puts ids into a link of the same shape.
  */
 export interface JobLink {
+  /** Where the job ran. It may be the repository's former name, or another repository. */
+  repo: RepoRef;
   run: number;
   job: number;
 }
 
-export function parseJobLink(url: string): JobLink | null {
-  const [, run, job] = /\/actions\/runs\/(\d+)\/jobs\/(\d+)(?:[/?#]|$)/.exec(url) ?? [];
-  return run && job ? { run: Number(run), job: Number(job) } : null;
+const JOB_LINK = /\/([\w.-]+)\/([\w.-]+)\/actions\/runs\/(\d+)\/jobs\/(\d+)(?:[/?#]|$)/;
+
+export function parseJobLink(url: string | null): JobLink | null {
+  const [, owner, repo, run, job] = JOB_LINK.exec(url ?? '') ?? [];
+  return owner && repo ? { repo: { owner, repo }, run: Number(run), job: Number(job) } : null;
 }
 
 const rowSchema = z.object({
@@ -53,18 +59,9 @@ async function listRows(parts: ClientParts, url: string, query: Record<string, s
   return all;
 }
 
-interface Wanted {
-  link: JobLink;
-  commit: string;
-  checkName: string;
-}
-
 /** The id of the job behind a status link, or null. No number in the link is ever taken for an id. */
-export async function findJobId(
-  parts: ClientParts,
-  actionsPath: string,
-  { link, commit, checkName }: Wanted,
-) {
+export async function findJobId(parts: ClientParts, link: JobLink, commit: string, checkName: string) {
+  const actionsPath = `${repoPath(link.repo)}/actions`;
   const runs = await listRows(parts, `${actionsPath}/runs`, { head_sha: commit });
   const run = runs.find(
     (row) =>

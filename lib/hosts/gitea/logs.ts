@@ -12,28 +12,30 @@ import { encodePath, repoPath } from '../paths';
 import { ifOffered, readJson } from '../read';
 import { findJobId, parseJobLink, type JobLink } from './logs-job';
 
-const versionSchema = z.object({ version: z.string() });
-const visibilitySchema = z.object({ private: z.boolean() });
+const repoSchema = z.object({
+  name: z.string(),
+  owner: z.object({ login: z.string() }),
+  private: z.boolean(),
+});
 
 /** How this user can reach one job's log. */
 interface Route {
   /** Where the host itself serves it. */
   url: string | null;
-  /** False where the link holds ids, which the proxy would take for another job's numbers. */
-  mayUseProxy: boolean;
+  /** Today's name of the repository. Null where the link holds ids, which the proxy would misread. */
+  proxyRepo: RepoRef | null;
   /** What to say when neither serves it. Null when `url` is the last word. */
   otherwise: MissingReason | null;
 }
 
 /** For when the API does not name the job: an old server, a reader who is not the owner, or no token. */
-async function routeAroundApi(parts: ClientParts, repo: RepoRef, link: JobLink): Promise<Route> {
+async function routeAroundApi(parts: ClientParts, link: JobLink): Promise<Route> {
   const { host } = parts;
-  const [{ version }, { private: isPrivate }] = await Promise.all([
-    readJson(parts, { url: '/version' }, versionSchema),
-    readJson(parts, { url: repoPath(repo) }, visibilitySchema),
+  const [{ isForgejo, major, minor }, { owner, name, private: isPrivate }] = await Promise.all([
+    readVersion(parts),
+    readJson(parts, { url: repoPath(link.repo) }, repoSchema),
   ]);
-  const [major = 0, minor = 0] = version.split('.').map((part) => parseInt(part, 10));
-  const isForgejo = version.includes('+gitea-');
+  const repo = { owner: owner.login, repo: name };
   const hasOpenApi = isForgejo ? major >= 16 : major > 1 || minor >= 26;
   const hasOwnersApi = !isForgejo && minor === 25;
   const webUrl = `${host.baseUrl}/${encodePath(repoName(repo))}/actions/runs/${link.run}/jobs/${link.job}/logs`;
@@ -41,7 +43,7 @@ async function routeAroundApi(parts: ClientParts, repo: RepoRef, link: JobLink):
   return {
     // Gitea's website gives anyone the logs of a public repository.
     url: isForgejo || isPrivate ? null : webUrl,
-    mayUseProxy: isForgejo || !hasOpenApi,
+    proxyRepo: isForgejo || !hasOpenApi ? repo : null,
     otherwise: hasOpenApi ? withApi : hasOwnersApi ? 'ownerOnly' : 'needsProxy',
   };
 }
@@ -49,17 +51,17 @@ async function routeAroundApi(parts: ClientParts, repo: RepoRef, link: JobLink):
 export function createGiteaLogs(parts: ClientParts, sendToProxy: Send | null): LogSource {
   const { send, memory } = parts;
 
-  async function routeTo(repo: RepoRef, commit: string, check: Check, link: JobLink): Promise<Route> {
-    const actions = `${repoPath(repo)}/actions`;
+  async function routeTo(link: JobLink, commit: string, check: Check): Promise<Route> {
+    const actions = `${repoPath(link.repo)}/actions`;
     const key = `log-route ${actions} ${commit} ${check.id} ${link.run} ${link.job}`;
     const known = recall<Route>(memory, key);
     if (known) return known;
 
-    const id = await ifOffered(findJobId(parts, actions, { link, commit, checkName: check.name }));
+    const id = await ifOffered(findJobId(parts, link, commit, check.name));
     const route: Route =
       id === null
-        ? await routeAroundApi(parts, repo, link)
-        : { url: `${actions}/jobs/${id}/logs`, mayUseProxy: false, otherwise: null };
+        ? await routeAroundApi(parts, link)
+        : { url: `${actions}/jobs/${id}/logs`, proxyRepo: null, otherwise: null };
     if (route.otherwise !== 'unknownJob') remember(memory, key, route);
     return route;
   }
@@ -78,18 +80,23 @@ export function createGiteaLogs(parts: ClientParts, sendToProxy: Send | null): L
   }
 
   return {
-    async read(repo, commit, check) {
-      const link = parseJobLink(check.jobRef ?? '');
+    async read(_repo, commit, check) {
+      const link = parseJobLink(check.jobRef);
       if (!link) return missing('outsideCi');
-      const route = await routeTo(repo, commit, check, link);
+      const route = await routeTo(link, commit, check);
       const direct = await download(route, check);
       if (direct) return direct;
-      if (!sendToProxy || !route.mayUseProxy) return missing(route.otherwise ?? 'unknownJob');
-      return readThroughProxy(sendToProxy, { ...repo, commit, runNumber: link.run, position: link.job });
+      if (!sendToProxy || !route.proxyRepo) return missing(route.otherwise ?? 'unknownJob');
+      return readThroughProxy(sendToProxy, {
+        ...route.proxyRepo,
+        commit,
+        runNumber: link.run,
+        position: link.job,
+      });
     },
-    async prepare(repo, commit, check) {
-      const link = parseJobLink(check.jobRef ?? '');
-      if (link) await routeTo(repo, commit, check, link);
+    async prepare(_repo, commit, check) {
+      const link = parseJobLink(check.jobRef);
+      if (link) await routeTo(link, commit, check);
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Rule } from './rule';
 
 /** How programs and scripts word a complaint. A count such as "0 errors" is none. */
 export const TROUBLE =
-  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|could not|not found|denied|refused|timed out|mismatch|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/.=-]|:? +\d)/i;
+  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|could not|not found|denied|refused|timed out|mismatch|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
 
 /** The message with which a program or package manager gives up. */
 export const FATAL_RULES: Rule[] = [
