@@ -4,6 +4,7 @@ import { sliceRuns, styleLine, textOf } from './styled-line';
 
 const MOST_LINES_READ = 10;
 const MOST_LINES_TO_HEADING = 100;
+const FILE_NAME = /^\s*\S+$/;
 const PLACE_WITHOUT_FILE = /^\s*(?:[✖⚠] +)?\d+:\d+ /;
 /** A card shows less than this of a line, and marks the cut itself. */
 const LINE_CHARACTERS = 400;
@@ -21,7 +22,7 @@ function readLines(log: LogDocument, first: number, end: number): string[] {
 function headingOf(log: LogDocument, causeLine: number, cause: string): string[] {
   if (!PLACE_WITHOUT_FILE.test(cause)) return [];
   const above = readLines(log, causeLine - MOST_LINES_TO_HEADING, causeLine);
-  return above.filter((text) => !PLACE_WITHOUT_FILE.test(text)).slice(-1);
+  return above.filter((text) => FILE_NAME.test(text)).slice(-1);
 }
 
 function tellingLines(log: LogDocument): string[] {

@@ -7,11 +7,11 @@ const MOST_CANDIDATES = 400;
 const MOST_SCANNED = 10_000;
 const MATCHED_CHARACTERS = 500;
 
-/** What runners, Docker, Compose, Turborepo, pnpm, Lerna, Ant and the like put before a tool's line. */
+/** What runners, Docker, Compose, Turborepo, pnpm, Lerna, Ant and fastlane put before a tool's line. */
 const PREFIX = new RegExp(
   '^\\s*(?:##\\[error\\]|::error\\b.*?::)?' +
     '(?:(?:#\\d+ )?\\d+\\.\\d+ |[\\w.-]+[-_]\\d+ +\\| |\\| |[@\\w/.-]+:[a-z][a-z:-]*: |@[\\w/.-]+: ' +
-    '|[\\w.-]+/[\\w/.-]+ [a-z:-]+: |\\[(?:\\d+|INFO|info|javac|exec|ant:\\w+)\\] )?\\s*',
+    '|[\\w.-]+/[\\w/.-]+ [a-z:-]+: |\\[(?:\\d+|INFO|info|javac|exec|ant:\\w+)\\] |\\[[\\d:]{8}\\]: (?:▸ )?)?\\s*',
 );
 
 /** As much of a line as rules are tried on. */

@@ -8,8 +8,8 @@ const ACT_STEP: Marker = { clue: ' Run ', line: /^\s*⭐\s+Run (?:Main )?(.+)/ }
 /** The lines with which runners open a step. The first group of each pattern is the step's name. */
 const STEP_OPENERS: Marker[] = [
   RUN_GROUP,
-  { clue: 'Post job cleanup', line: /^(Post job cleanup)\.$/ },
-  { clue: 'Cleaning up orphan', line: /^(Cleaning up orphan processes)$/ },
+  { clue: 'Post job cleanup', line: /^(Post job cleanup)\.\s*$/ },
+  { clue: 'Cleaning up orphan', line: /^(Cleaning up orphan processes)\s*$/ },
   ACT_STEP,
 ];
 

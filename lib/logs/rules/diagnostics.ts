@@ -2,12 +2,13 @@ import type { Rule } from './rule';
 
 /** A compiler's, type checker's or linter's error, which names a place in the source. */
 export const DIAGNOSTIC_RULES: Rule[] = [
-  // GCC, Clang, javac, swiftc, XCTest
+  // GCC, Clang, javac, swiftc, XCTest, xcbeautify
   {
     clue: 'rror',
     line: /^\S+\.(?:[ch](?:c|pp|xx)?|mm?|java|swift):\d+(?::\d+)?: (?:fatal )?error: /,
     cascade: 8,
   },
+  { clue: '❌', line: /^❌ +\S+:\d+:\d+: / },
   // Zig, GHC, mypy, Pyright, tsc --pretty, ShellCheck, protoc
   { clue: 'rror', line: /^(?:Error: )?\S+\.\w+:\d+(?::\d+)?(?::| -) (?:fatal )?error\b/ },
   // tsc, MSVC, C# and F#, MSBuild, NuGet

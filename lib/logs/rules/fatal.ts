@@ -2,7 +2,7 @@ import type { Rule } from './rule';
 
 /** How programs and scripts word a complaint. A count such as "0 errors" is none. */
 export const TROUBLE =
-  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|could not|not found|denied|refused|timed out|mismatch|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
+  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|could not|not found|denied|refused|timed out|mismatch|does not (?:match|exist)|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
 
 /** The message with which a program or package manager gives up. */
 export const FATAL_RULES: Rule[] = [
@@ -95,6 +95,7 @@ export const RELAYED_FAILURES: RegExp[] = [
   /\b(?:ELIFECYCLE|Command failed|Lifecycle script|run failed|Task failed|subcommand failed|could not compile)\b/,
   /^(?:\S+ )?(?:build|job|tests?) fail(?:ed|ure)\b|\bsee (?:the )?(?:console output|logs?|above)\b/i,
   /^npm (?:ERR!|error) (?!code E|Missing script)|^\S*make\S*: \*\*\* \[|^(?:npm )?warn|^##\[(?:group|warning)\]/i,
+  /^FAIL\s+\S+\s+(?:[\d.]+s|\[\w+ failed\])$|^FAILURE: Build failed/,
   /^❌\s+Failure - |\[runner\]: |^The operation was canceled|\bdid not complete successfully/,
   /^\[ERROR\] (?:-> \[Help|\[Help|To see the full|Re-run Maven|For more information|After correcting| *mvn )/,
 ];

@@ -15,6 +15,7 @@ export const TEST_RULES: Rule[] = [
   { clue: 'ail', line: /^[1-9]\d* failing\b/, below: THROWN },
   // Jasmine, RSpec, lab, Hspec
   { clue: 'ail', line: /^(?:Failures|Failed tests):$/, below: EXPECTED },
+  { clue: 'ail', line: /^Failure\/Error:/ },
   // Playwright
   { clue: '›', line: /^\d+\) (?:\[.+\] › )?\S+:\d+:\d+ › /, below: EXPECTED },
   // node:test, TAP (tape, Bats, Test::More), AVA, Karma, Bun, Deno
@@ -33,11 +34,13 @@ export const TEST_RULES: Rule[] = [
   { clue: 'FAIL', line: /^(?:---|===) FAIL: /, next: GO_REPORT },
   { clue: 'FAIL', line: /^--- FAIL: /, above: GO_REPORT },
   { clue: 'FAIL', line: /^\[FAILED\] (?!in \[)/ },
+  { clue: 'panic', line: /^panic: test timed out / },
   { clue: 'RACE', line: /^WARNING: DATA RACE/ },
   // cargo test, nextest
   { clue: 'stdout', line: /^---- .+ stdout ----$/, below: /panicked at|^Error: / },
   { clue: 'FAIL', line: /^(?:TRY \d+ )?FAIL \[ *[\d.]+s\] /, below: /panicked at|^Error: / },
   // Maven Surefire, Gradle, ScalaTest, MUnit, clojure.test
+  { clue: 'ERR', line: /^\[ERROR\] (?:Failures|Errors):$/ },
   { clue: '<<<', line: /^(?!.*Tests run:).+<<< (?:FAILURE|ERROR)!/ },
   { clue: 'FAIL', line: /^(?!> Task)\S.* > .+ FAILED$/ },
   { clue: 'FAIL', line: /\*\*\* FAILED \*\*\*|^FAIL in \(/ },
@@ -53,7 +56,8 @@ export const TEST_RULES: Rule[] = [
   { clue: 'ail', line: /^\S+:\d+: Failure$/ },
   { clue: 'FAIL', line: /^\S+[:(]\d+\)?:(?: FAILED:$|\w+:FAIL)/ },
   { clue: 'ERR', line: /^\S+[:(]\d+\)?: (?:FATAL )?ERROR: / },
-  // Swift Testing, Dart and Flutter, Julia, testthat
+  // xcbeautify, Swift Testing, Dart and Flutter, Julia, testthat
+  { clue: 'XCT', line: /^[✖✗] \w+, XCT/ },
   { clue: 'issue', line: /^✘ Test .+ recorded an issue/ },
   { clue: '[E]', line: /^\d\d:\d\d \+\d+.* \[E\]$/ },
   { clue: 'EXCEPTION', line: /^══╡ EXCEPTION CAUGHT BY / },
