@@ -9,7 +9,7 @@ interface Props<Value> {
   role?: 'tab' | 'radio';
   options: { value: Value; label: string; disabledReason?: string | null }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string>({

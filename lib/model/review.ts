@@ -75,9 +75,12 @@ export function myReviewOf(pull: PullRequest, reviews: Reviews, login: string | 
   };
 }
 
-/** On my own pull request this is the reviewers' verdict. On another's it is mine, for this head only. */
+/** On my own pull request this is the reviewers' verdict. On another's it is mine. Either is for this head only. */
 export function isApproved(pull: PullRequest, reviews: Reviews, login: string | null): boolean {
-  if (pull.isMine) return reviewersVerdict(reviews) === 'approved';
+  if (pull.isMine) {
+    const isHeadReviewed = standingVerdicts(reviews).some(({ commitId }) => commitId === pull.headSha);
+    return isHeadReviewed && reviewersVerdict(reviews) === 'approved';
+  }
   const { verdict, isOutdated, isRequested } = myReviewOf(pull, reviews, login);
   return verdict === 'approved' && !isOutdated && !isRequested;
 }
