@@ -8,7 +8,7 @@ import { conversationRoutes } from './conversation';
 import { mergeRoutes } from './merging';
 import { API_PATH, pageOf } from './paging';
 import { pullRoutes } from './pulls';
-import { errorReply, quotaHeaders, refusalFor } from './refusals';
+import { errorReply, missingPermission, quotaHeaders, refusalFor } from './refusals';
 import { reviewRoutes } from './reviews';
 import { isVisible, searchRoutes } from './search';
 import { repoJson, userJson } from './shapes';
@@ -85,7 +85,7 @@ const api = routes()
   .get('/meta', (c) => c.json({ verifiable_password_authentication: false, installed_version: '3.19.0' }))
   .get('/user', (c) => c.json(userJson(c.env.forge, c.env.login)))
   .get('/user/subscriptions', (c) => {
-    if (c.env.grant?.fineGrained) refuse(403, 'Resource not accessible by personal access token');
+    if (c.env.grant?.fineGrained) throw missingPermission('watching=read');
     const watched = c.env.forge.repos.filter((repo) => repo.watched && isVisible(repo, c.env));
     return c.json(pageOf(c, watched).map(repoJson));
   })

@@ -3,6 +3,7 @@ import type { FakeRepo } from '../model/repo';
 import { byId, commitOf, progressOf, refuse, routes, timeOf, type Call } from '../wire';
 import { signedLogUrl } from './log-store';
 import { pageOf } from './paging';
+import { missingPermission } from './refusals';
 import { repoJson } from './shapes';
 
 const statusOf = (state: CheckState) =>
@@ -59,8 +60,7 @@ const runJson = (repo: FakeRepo, run: Run) => ({
 
 function checkRunsOf(c: Call): Job[] {
   const { repo } = c.var;
-  if (c.env.grant?.fineGrained && repo.private)
-    refuse(403, 'Resource not accessible by personal access token');
+  if (c.env.grant?.fineGrained && repo.private) throw missingPermission('checks=read');
   return repo.jobs;
 }
 

@@ -18,6 +18,11 @@ export const quotaHeaders = (quota: keyof typeof LIMITS, remaining: number, rese
   'x-ratelimit-resource': quota,
 });
 
+export const missingPermission = (permission: string): Refusal =>
+  new Refusal(403, 'Resource not accessible by personal access token', {
+    headers: { 'x-accepted-github-permissions': permission },
+  });
+
 function refusalOf(fault: RefusalFault, { path, url }: LoggedRequest): Refusal {
   switch (fault.kind) {
     case 'unauthorized':
@@ -33,7 +38,9 @@ function refusalOf(fault: RefusalFault, { path, url }: LoggedRequest): Refusal {
           });
     }
     case 'missingScope':
-      return new Refusal(403, 'Resource not accessible by personal access token', {
+      // A fine-grained token's permissions are written like `contents=write`.
+      if (fault.scope?.includes('=')) return missingPermission(fault.scope);
+      return new Refusal(403, 'The token has not been granted the scopes that this needs.', {
         headers: { 'x-accepted-oauth-scopes': fault.scope ?? 'repo', 'x-oauth-scopes': 'read:user' },
       });
     case 'sso':
