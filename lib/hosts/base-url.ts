@@ -9,12 +9,14 @@ const HOST_NAME = /^(\[[\da-f:.]+\]|[^\s.!"$&'()*+,;=`{}~]+(\.[^\s.!"$&'()*+,;=`
 
 /** Pages of a Gitea-family site that follow its root directly. */
 const SITE_PAGE =
-  /\/(api\/(v1|forgejo|swagger)|explore\/(repos|users|organizations|code)|user\/(login|settings|sign_up)|-\/admin|(api|explore|issues|pulls|milestones|notifications)$)(\/|$)/i;
+  /\/(api\/(v1|forgejo|swagger)|explore\/(repos|users|organizations|code)|user\/(login|settings|sign_up)|org\/[^/]+\/(dashboard|teams|members)|-\/admin)(\/|$)/i;
+/** More of them, with names that a repository or one of its pages can have too. */
+const SHORT_SITE_PAGE = /^(api|explore|issues|pulls|milestones|notifications)$/i;
 /** Pages that follow `/OWNER/REPO`. */
 const REPO_PAGE =
   /\/[^/]+\/[^/]+(\.git|\/(pulls?|issues|src|raw|commits?|compare|branches|tags|releases|actions|wiki|activity|settings))(\/|$)/i;
 /** What a sub-path is commonly called, as opposed to an owner. */
-const USUAL_SUB_PATH = /^(git|gitea|forgejo|forge|code|scm)$/i;
+const USUAL_SUB_PATH = /\/(git|gitea|forgejo|forge|code|scm)$/i;
 const SITES_AT_ROOT = ['codeberg.org', 'gitea.com', 'code.forgejo.org'];
 
 const PRIVATE_SUFFIX = /\.(localhost|local|localdomain|lan|home|home\.arpa|internal|intranet|corp|ts\.net)$/;
@@ -50,21 +52,23 @@ function parseAddress(typed: string): URL | null {
   }
 }
 
+const pathOf = (segments: string[]) => segments.map((segment) => `/${segment}`).join('');
+const isUsualRoot = (path: string) => path === '' || USUAL_SUB_PATH.test(path);
+
+/** A path can often be cut in several places. They are tried from the surest, and a usual root wins. */
 function giteaSubPath({ hostname, pathname }: URL): string {
   if (SITES_AT_ROOT.includes(hostname)) return '';
   const segments = pathname.split('/').filter(Boolean);
-  const pathOf = (kept: string[]) => kept.map((segment) => `/${segment}`).join('');
   const path = pathOf(segments);
-  const sitePage = path.search(SITE_PAGE);
-  const repoPage = path.search(REPO_PAGE);
-  // `/OWNER/REPO/pulls` ends like the site's own `/pulls`, and a repository may be called `api`.
-  const isLastSegment = sitePage === path.lastIndexOf('/');
-  if (sitePage >= 0 && !isLastSegment) return path.slice(0, sitePage);
-  if (repoPage >= 0) return path.slice(0, repoPage);
-  if (sitePage === 0 || (sitePage > 0 && USUAL_SUB_PATH.test(segments.at(-2) ?? '')))
-    return path.slice(0, sitePage);
-  const endsInRepo = segments.length >= 2 && !USUAL_SUB_PATH.test(segments.at(-1) ?? '');
-  return endsInRepo ? pathOf(segments.slice(0, -2)) : path;
+  const roots = [SITE_PAGE, REPO_PAGE]
+    .filter((page) => page.test(path))
+    .map((page) => path.slice(0, path.search(page)));
+  if (roots.length === 0) {
+    if (isUsualRoot(path)) return path;
+    if (segments.length >= 2) roots.push(pathOf(segments.slice(0, -2)));
+    if (SHORT_SITE_PAGE.test(segments.at(-1) ?? '')) roots.push(pathOf(segments.slice(0, -1)));
+  }
+  return roots.find(isUsualRoot) ?? roots[0] ?? path;
 }
 
 /** The site's root for any address on it as people type or paste one, or null when it is no address. */

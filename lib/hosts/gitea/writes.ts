@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { HostError, isRefusal } from '../../http/failure';
+import { isRefusal } from '../../http/failure';
+import type { HttpRequest } from '../../http/types';
 import type { MergeChoice } from '../../model/merge';
 import type { PullRequest } from '../../model/pull';
 import type { NewReview, Reviews } from '../../model/review';
@@ -31,6 +32,12 @@ export async function review(
   parseReply(reply, z.object({ state: z.literal(event) }));
 }
 
+/** The server answers these with nothing. A web page came from something in between, like a sign-in portal. */
+async function perform({ send }: ClientParts, request: HttpRequest): Promise<void> {
+  const reply = await send({ ...request, method: 'POST' });
+  if (reply.bytes.length > 0) parseReply(reply, z.unknown());
+}
+
 const hasBranch = ({ send }: ClientParts, pull: PullRequest): Promise<boolean> =>
   send({ url: branchPath(pull, pull.headRef) }).then(
     () => true,
@@ -51,9 +58,7 @@ export async function merge(parts: ClientParts, pull: PullRequest, choice: Merge
   const readPull = () => peekPull(parts, pull);
   const isMerged = async () => (await readPull()).state === 'merged';
   try {
-    const { bytes } = await parts.send({ method: 'POST', url: `${pullPath(pull)}/merge`, body });
-    // The server's own answer is empty. Any other came from something in between, such as a sign-in portal.
-    if (bytes.length > 0 && !(await isMerged())) throw new HostError({ kind: 'badReply' });
+    await perform(parts, { url: `${pullPath(pull)}/merge`, body });
   } catch (error) {
     // Failing to delete the branch fails the request, although the merge has happened.
     const wasMerged = body.delete_branch_after_merge && isRefusal(error, 403, 500) && (await isMerged());
@@ -63,7 +68,7 @@ export async function merge(parts: ClientParts, pull: PullRequest, choice: Merge
 }
 
 export async function updateBranch(parts: ClientParts, pull: PullRequest): Promise<void> {
-  await parts.send({ method: 'POST', url: `${pullPath(pull)}/update`, query: { style: 'merge' } });
+  await perform(parts, { url: `${pullPath(pull)}/update`, query: { style: 'merge' } });
   await awaitNewHead(pull, async () => {
     // The head moves at once. Until the merge base follows, the pull request still looks behind.
     const latest = await peekPull(parts, pull);

@@ -93,11 +93,11 @@ export async function merge(parts: ClientParts, pull: PullRequest, choice: Merge
 export async function updateBranch(parts: ClientParts, pull: PullRequest): Promise<void> {
   const readPull = () => getPull(parts, pull);
   try {
-    await parts.send({
-      method: 'PUT',
-      url: `${pullPath(pull)}/update-branch`,
-      body: { expected_head_sha: pull.headSha },
-    });
+    const body = { expected_head_sha: pull.headSha };
+    parseReply(
+      await parts.send({ method: 'PUT', url: `${pullPath(pull)}/update-branch`, body }),
+      z.object({}),
+    );
   } catch (error) {
     throw await explainRefusal(error, pull, readPull);
   }
