@@ -1,4 +1,4 @@
-import { APP_DOMAIN } from '@/components/links/app-domain';
+import { APP_DOMAIN } from '@/lib/device/app-domain';
 import { routeOfUrl } from '@/lib/links/outside';
 
 /** Every URL from outside passes here first, so none can open or fill in a form. Null stays put. */

@@ -7,7 +7,7 @@ import { findHost } from '@/lib/links/match';
 import { parsePullLink } from '@/lib/links/parse';
 import { refOf } from '@/lib/model/pull';
 import { hosts } from '@/lib/storage/hosts';
-import { APP_DOMAIN } from './app-domain';
+import { APP_DOMAIN } from '@/lib/device/app-domain';
 
 const OPENABLE = /^(https?:\/\/|mailto:)/i;
 
