@@ -42,6 +42,8 @@ export interface Identity {
 export interface HostClient {
   can: Capabilities;
   identify(): Promise<Identity>;
+  /** The cheapest read that shows whether the host answers. */
+  ping(): Promise<unknown>;
 
   /** Open pull requests that I am asked to review, wrote or took part in. `onRows` gets all rows so far. */
   listInvolved(onRows?: (pulls: PullSummary[]) => void): Promise<InvolvedPulls>;

@@ -6,6 +6,7 @@ import { readList } from '../paging';
 import { commitPath } from '../paths';
 import { resolveWebUrl } from '../web-url';
 import { id, text, textOrNull, timeOrNull } from '../wire';
+import { parseJobLink } from './logs-job';
 import { ownUrl } from './own-url';
 import { FULL_PAGE, nullableListingOf } from './wire';
 
@@ -25,7 +26,6 @@ const JOB_OUTCOMES = new Map<string, Pick<Check, 'status' | 'conclusion'>>([
   ['Blocked by required conditions', { status: 'queued', conclusion: null }],
 ]);
 
-const JOB_LINK = /\/actions\/runs\/\d+\/jobs\/\d+/;
 const DURATION = /^(?:Successful in|Failing after) (?:(\d+)h)?(?:(\d+)m)?(\d+)(?:\.\d+)?s$/;
 
 const statusSchema = z.object({
@@ -48,7 +48,7 @@ function secondsOf(description: string): number | null {
 
 function checkOf(row: z.infer<typeof statusSchema>, host: Host): Check {
   const ownLink = ownUrl(host, row.target_url);
-  const isJob = JOB_LINK.test(ownLink ?? '');
+  const isJob = parseJobLink(ownLink) !== null;
   // The server stores any word as a status. One that we do not know has neither passed nor failed.
   const conclusion = CONCLUSIONS.get(row.status) ?? null;
   return {

@@ -11,6 +11,7 @@ import { getPull } from './pull';
 import { listInvolved, listRepoPulls, listWatched } from './queues';
 import { listReviews } from './reviews';
 import { listThread } from './thread';
+import { readVersion } from './version';
 import { merge, review, updateBranch } from './writes';
 
 /** For the calls that `can` rules out. */
@@ -27,6 +28,7 @@ function createClient(parts: ClientParts): HostClient {
       readUnasked: true,
     },
     identify: () => identify(parts),
+    ping: () => readVersion(parts),
     listInvolved: (onRows) => listInvolved(parts, onRows),
     listWatched: (cursor) => listWatched(parts, cursor),
     listRepoPulls: (repo, cursor) => listRepoPulls(parts, repo, cursor),

@@ -4,19 +4,18 @@ import type { ClientParts, Identity } from '../client';
 import { readJson } from '../read';
 import { resolveWebUrl } from '../web-url';
 import { textOrNull } from '../wire';
+import { readVersion } from './version';
 
 export const SCOPES = ['read:user', 'write:issue', 'write:repository'];
 
 /** A token cannot list its scopes, but they are checked before the repository, and none can be called `-`. */
 const SCOPE_PROBES = ['/repos/-/-/issues/0/comments', '/repos/-/-/pulls/0/reviews'];
 
-const versionSchema = z.object({ version: z.string() });
 const userSchema = z.object({ login: z.string(), html_url: textOrNull });
 
 async function readProduct(parts: ClientParts): Promise<string> {
-  const { version } = await readJson(parts, { url: '/version' }, versionSchema);
-  const name = version.includes('+gitea-') ? 'Forgejo' : 'Gitea';
-  return [name, /\d+\.\d+/.exec(version)?.[0]].filter(Boolean).join(' ');
+  const { isForgejo, release } = await readVersion(parts);
+  return [isForgejo ? 'Forgejo' : 'Gitea', release].filter(Boolean).join(' ');
 }
 
 async function scopesMissedBy(request: Promise<unknown>): Promise<string[]> {

@@ -5,7 +5,7 @@ import { rerunFailed } from './check-runs';
 import { listAnnotations, listChecks } from './checks';
 import { compareSince, getMergeBase } from './compare';
 import { listFiles, readFile } from './files';
-import { identify, SCOPES } from './identity';
+import { identify, ping, SCOPES } from './identity';
 import { ownImageUrl, signImageUrl } from './images';
 import { getMergeRules } from './merge-rules';
 import { getPull } from './pull';
@@ -33,6 +33,7 @@ function createClient({ host, memory, send }: ClientParts): HostClient {
       readUnasked: host.hasToken,
     },
     identify: () => identify(parts),
+    ping: () => ping(parts),
     listInvolved: (onRows) => listInvolved(parts, onRows),
     listWatched: (cursor) => listWatched(parts, cursor),
     listRepoPulls: (repo, cursor) => listRepoPulls(parts, repo, cursor),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { ClientParts, Identity } from '../client';
-import { parseReply } from '../read';
+import { ifOffered, parseReply } from '../read';
 
 export const SCOPES = ['repo'];
 
@@ -22,3 +22,6 @@ export async function identify({ host, send }: ClientParts): Promise<Identity> {
     publicUrl: null,
   };
 }
+
+/** This route costs no quota. An Enterprise Server without rate limits answers it with 404. */
+export const ping = ({ send }: ClientParts): Promise<unknown> => ifOffered(send({ url: '/rate_limit' }));
