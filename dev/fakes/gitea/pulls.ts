@@ -31,7 +31,7 @@ function rowJson(c: Call, pull: FakePull) {
     ...mergeStateJson(pull),
     requested_reviewers:
       reviewers.size > 0 ? [...reviewers].map((login) => login && userJson(c, login)) : null,
-    mergeable: !pull.draft && !pull.isChecking && !pull.hasConflict,
+    mergeable: !pull.merged && !pull.draft && !pull.isChecking && !pull.hasConflict,
     base: { label: MAIN, ref: MAIN, sha: repo.head.sha, repo_id: repo.id, repo: repoJson(c, repo) },
     head: headJson(c, pull),
     merge_base: pull.mergeBase.sha,
@@ -43,7 +43,8 @@ const detailJson = (c: Call, pull: FakePull) => ({
   requested_reviewers_teams: pull.openRequests.flatMap(({ reviewer }) =>
     isTeam(reviewer) ? teamJson(reviewer) : [],
   ),
-  review_comments: pull.lineComments.length || undefined,
+  // Despite its name, this counts reviews.
+  review_comments: pull.reviews.length || undefined,
   ...totalsOf(pull.changes),
   changed_files: pull.changes.length,
 });

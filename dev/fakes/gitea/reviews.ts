@@ -1,10 +1,12 @@
-import { hunkDownTo } from '../model/lines';
+import { excerptDownTo } from '../model/lines';
 import type { FakePull } from '../model/pull';
 import { isTeam, isVerdict, type LineComment, type Review, type ReviewRequest } from '../model/records';
 import { byId, pullOf, refuse, routes, timeOf, type Call } from '../wire';
 import { commentJson } from './conversation';
 import { pageOf } from './paging';
 import { teamJson, userJson } from './shapes';
+
+const EXCERPT_LINES = 4;
 
 const EVENTS = {
   approved: 'APPROVED',
@@ -23,6 +25,7 @@ interface ReviewBody {
 
 function reviewJson(c: Call, pull: FakePull, review: Review) {
   const isStanding = pull.standingVerdicts.includes(review);
+  const isAskedAgain = pull.openRequests.some(({ reviewer }) => reviewer === review.author);
   return {
     id: review.id,
     user: review.author && userJson(c, review.author),
@@ -31,10 +34,10 @@ function reviewJson(c: Call, pull: FakePull, review: Review) {
     body: review.body,
     commit_id: review.commitId,
     stale: review.commitId !== pull.headSha,
-    official: isStanding && pull.repo.mayWrite(review.author),
+    official: isStanding && !isAskedAgain && pull.repo.mayWrite(review.author),
     // A new verdict dismisses the same reviewer's earlier one.
     dismissed: review.dismissed || (isVerdict(review) && !isStanding),
-    comments_count: pull.lineComments.filter((comment) => comment.review === review).length,
+    comments_count: pull.commentsOf(review).length,
     submitted_at: timeOf(review.at),
     updated_at: timeOf(review.at),
   };
@@ -66,7 +69,7 @@ function lineCommentJson(c: Call, pull: FakePull, comment: LineComment) {
     path,
     commit_id: commitId,
     original_commit_id: '',
-    diff_hunk: hunkDownTo(change, { side, line }) ?? '',
+    diff_hunk: excerptDownTo(change, { side, line }, EXCERPT_LINES) ?? '',
     position: side === 'new' ? line : 0,
     original_position: side === 'old' ? line : 0,
   };
@@ -123,6 +126,6 @@ export const reviewRoutes = routes()
   .get('/:id/comments', (c) => {
     const pull = pullOf(c);
     const review = byId(c, pull.reviewsSeenBy(c.env.login));
-    const comments = pull.lineComments.filter((comment) => comment.review === review);
+    const comments = pull.commentsOf(review);
     return c.json(comments.map((comment) => lineCommentJson(c, pull, comment)));
   });

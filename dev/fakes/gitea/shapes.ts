@@ -58,7 +58,6 @@ export const issueJson = (c: Call, pull: FakePull) => ({
   title: pull.draft && !pull.title.startsWith('WIP:') ? `WIP: ${pull.title}` : pull.title,
   body: pull.body,
   state: pull.state === 'open' ? 'open' : 'closed',
-  assignees: null,
   comments: pull.comments.length,
   html_url: pull.webUrl,
   created_at: timeOf(pull.createdAt),

@@ -99,13 +99,13 @@ export const reviewRoutes = routes()
     const review = byId(c, pull.reviewsSeenBy(c.env.login));
     const { event = '', body = review.body } = await c.req.json<ReviewBody>();
     if (review.state !== 'pending') refuseReview('Could not submit a review that is not pending');
-    const hasText = !!body.trim() || pull.lineComments.some((comment) => comment.review === review);
+    const hasText = !!body.trim() || pull.commentsOf(review).length > 0;
     return c.json(reviewJson(c, pull, pull.submit(review, stateOf(c, event, hasText), body)));
   })
   .get('/reviews/:id/comments', (c) => {
     const pull = pullOf(c);
     const review = byId(c, pull.reviewsSeenBy(c.env.login));
-    const comments = pull.lineComments.filter((comment) => comment.review === review);
+    const comments = pull.commentsOf(review);
     return c.json(pageOf(c, comments).map((comment) => lineCommentJson(c, pull, comment)));
   })
   .get('/comments', (c) => {

@@ -1,9 +1,13 @@
-import { structuredPatch, type StructuredPatchHunk as Hunk } from 'diff';
+import { structuredPatch, type StructuredPatchHunk } from 'diff';
 import { changedPaths, textOf, type Commit, type Entry } from './git';
 
 /** Diffing takes quadratic time, so a file with more edits than this is shown as rewritten. */
 const MAX_EDITS = 4000;
 const MIN_RENAME_SIMILARITY = 50;
+
+export interface Hunk extends StructuredPatchHunk {
+  heading?: string;
+}
 
 export interface Change {
   path: string;
@@ -24,11 +28,18 @@ function signedLines(sign: string, text: string): string[] {
 
 const countOf = (sign: string, lines: string[]) => lines.filter((line) => line[0] === sign).length;
 
+/** Git heads a hunk with the nearest line above it that starts like a declaration. */
+const withHeadings = (hunks: Hunk[], oldLines: string[]): Hunk[] =>
+  hunks.map((hunk) => {
+    const declaration = oldLines.slice(0, hunk.oldStart - 1).findLast((line) => /^[a-z_$]/i.test(line));
+    return { ...hunk, heading: declaration?.slice(0, 80).trimEnd() };
+  });
+
 export function hunksOf(before: string, after: string): Hunk[] {
   if (before === after) return [];
   const options = { context: 3, maxEditLength: MAX_EDITS };
   const patch = before && after && structuredPatch('', '', before, after, '', '', options);
-  if (patch) return patch.hunks;
+  if (patch) return withHeadings(patch.hunks, before.split('\n'));
   const lines = [...signedLines('-', before), ...signedLines('+', after)];
   const [oldLines, newLines] = [countOf('-', lines), countOf('+', lines)];
   return [{ oldStart: Math.sign(oldLines), oldLines, newStart: Math.sign(newLines), newLines, lines }];

@@ -109,6 +109,10 @@ export class Discussion {
     });
   }
 
+  commentsOf(review: Review): LineComment[] {
+    return this.lineComments.filter((comment) => comment.review === review);
+  }
+
   pendingReviewOf(login: Login): Review | undefined {
     return this.reviews.find(({ author, state }) => author === login && state === 'pending');
   }
@@ -133,16 +137,19 @@ export class Discussion {
     return [...latest.values()].filter(({ dismissed }) => !dismissed);
   }
 
-  /** Any submitted review answers a request on GitHub; on the Gitea family it takes a verdict. */
-  get openRequests(): ReviewRequest[] {
+  /** Any review answers on GitHub. On the Gitea family a comment does so only alone, and not for a team. */
+  private answers(review: Review, { reviewer, at }: ReviewRequest): boolean {
     const { forge } = this.repo;
-    const answers = this.reviews.filter(
-      forge.kind === 'github' ? ({ state }) => state !== 'pending' : isVerdict,
-    );
+    if (review.state === 'pending' || review.at < at || !forge.speaksFor(reviewer, review.author))
+      return false;
+    if (forge.kind === 'github' || isVerdict(review)) return true;
+    return reviewer === review.author && this.commentsOf(review).length === 0;
+  }
+
+  get openRequests(): ReviewRequest[] {
     const latest = new Map(this.requests.map((request) => [request.reviewer, request]));
     return [...latest.values()].filter(
-      ({ reviewer, at }) =>
-        !answers.some((review) => review.at > at && forge.speaksFor(reviewer, review.author)),
+      (request) => !this.reviews.some((review) => this.answers(review, request)),
     );
   }
 

@@ -1,11 +1,10 @@
-import type { StructuredPatchHunk as Hunk } from 'diff';
-import { similarityOf, type Change } from './changes';
+import { similarityOf, type Change, type Hunk } from './changes';
 import type { Entry } from './git';
 
 const spanOf = (start: number, count: number) => (count === 1 ? `${start}` : `${start},${count}`);
 
-export const hunkText = ({ oldStart, oldLines, newStart, newLines, lines }: Hunk): string =>
-  `@@ -${spanOf(oldStart, oldLines)} +${spanOf(newStart, newLines)} @@\n${lines.join('\n')}`;
+export const hunkText = ({ oldStart, oldLines, newStart, newLines, heading, lines }: Hunk): string =>
+  `@@ -${spanOf(oldStart, oldLines)} +${spanOf(newStart, newLines)} @@${heading ? ` ${heading}` : ''}\n${lines.join('\n')}`;
 
 export const patchText = ({ hunks }: Change): string => hunks.map(hunkText).join('\n');
 

@@ -1,6 +1,5 @@
-import type { StructuredPatchHunk as Hunk } from 'diff';
 import type { LinePoint } from '../../../lib/model/diff';
-import { hunksOf, type Change } from './changes';
+import { hunksOf, type Change, type Hunk } from './changes';
 import { textOf } from './git';
 import { hunkText } from './git-diff';
 
@@ -12,13 +11,34 @@ function numbersOf({ oldStart, newStart, lines }: Hunk) {
   }));
 }
 
-/** The hunk from its header down to this line, or null when the line is outside the diff. */
-export function hunkDownTo(change: Change | undefined, { side, line }: LinePoint): string | null {
+function cutAt(change: Change | undefined, { side, line }: LinePoint): Hunk | null {
   for (const hunk of change?.hunks ?? []) {
     const index = numbersOf(hunk).findIndex((numbers) => numbers[side] === line);
-    if (index >= 0) return hunkText({ ...hunk, lines: hunk.lines.slice(0, index + 1) });
+    if (index >= 0) return { ...hunk, lines: hunk.lines.slice(0, index + 1) };
   }
   return null;
+}
+
+/** The hunk from its header down to this line, or null when the line is outside the diff. */
+export function hunkDownTo(change: Change | undefined, point: LinePoint): string | null {
+  const hunk = cutAt(change, point);
+  return hunk && hunkText(hunk);
+}
+
+/** The last few lines of that, under a header of their own. */
+export function excerptDownTo(change: Change | undefined, point: LinePoint, length: number): string | null {
+  const hunk = cutAt(change, point);
+  if (!hunk) return null;
+  const numbers = numbersOf(hunk);
+  const count = (rows: typeof numbers, side: LinePoint['side']) => rows.filter((row) => row[side]).length;
+  const [above, kept] = [numbers.slice(0, -length), numbers.slice(-length)];
+  return hunkText({
+    oldStart: hunk.oldStart + count(above, 'old'),
+    oldLines: count(kept, 'old'),
+    newStart: hunk.newStart + count(above, 'new'),
+    newLines: count(kept, 'new'),
+    lines: hunk.lines.slice(-length),
+  });
 }
 
 function lineAfter(hunks: Hunk[], line: number): number | null {
