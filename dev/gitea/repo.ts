@@ -1,3 +1,5 @@
+import { rename } from 'node:fs/promises';
+import { join } from 'node:path';
 import { MERGE_METHODS, type MergeMethod } from '@/lib/model/host';
 import { ME } from '../logins';
 import { createClone, type Files } from './clone';
@@ -50,6 +52,16 @@ async function applyRules(site: Site, path: string, { methods = MERGE_METHODS, p
 async function makeOwner(site: Site, organization: string) {
   const teams = await site.admin<{ id: number; name: string }[]>('GET', `/orgs/${organization}/teams`);
   await site.admin('PUT', `/teams/${teams.find(({ name }) => name === 'Owners')?.id}/members/${ME}`);
+}
+
+/**
+ * Opening a pull request starts the gitea program once for each git hook, only for it to see that the push
+ * is the server's own and stop. That is nine tenths of the time it takes. Returns what puts the hooks back.
+ */
+async function suspendHooks(site: Site, fullName: string) {
+  const hooks = join(site.home, 'data/gitea-repositories', `${fullName.toLowerCase()}.git/hooks`);
+  await rename(hooks, `${hooks}.off`);
+  return () => rename(`${hooks}.off`, hooks);
 }
 
 /** The owner in `OWNER/NAME` is the test user or an organisation. */
@@ -114,6 +126,7 @@ export async function createRepo(site: Site, fullName: string, spec: RepoSpec) {
         heads.filter((head) => head.author === author).map((head) => head.branch),
       );
     }
+    const restoreHooks = specs.length > 1 ? await suspendHooks(site, `${owner}/${name.repo}`) : null;
     const opened = [];
     for (const { title, body, draft, reviewers = [ME], ...head } of heads) {
       const { number } = await api<{ number: number }>(head.author, 'POST', '/pulls', {
@@ -128,6 +141,7 @@ export async function createRepo(site: Site, fullName: string, spec: RepoSpec) {
       });
       opened.push(createPull(parts, { ...head, number }));
     }
+    await restoreHooks?.();
     return opened;
   }
 

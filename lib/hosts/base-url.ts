@@ -65,8 +65,8 @@ function giteaSubPath({ hostname, pathname }: URL): string {
     .map((page) => path.slice(0, path.search(page)));
   if (roots.length === 0) {
     if (isUsualRoot(path)) return path;
-    if (segments.length >= 2) roots.push(pathOf(segments.slice(0, -2)));
     if (SHORT_SITE_PAGE.test(segments.at(-1) ?? '')) roots.push(pathOf(segments.slice(0, -1)));
+    if (segments.length >= 2) roots.push(pathOf(segments.slice(0, -2)));
   }
   return roots.find(isUsualRoot) ?? roots[0] ?? path;
 }
