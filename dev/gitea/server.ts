@@ -85,10 +85,9 @@ export async function launchServer({ publicUrl, settings = '' }: ServerOptions) 
   // Gitea refuses to run as root.
   const isRoot = process.getuid?.() === 0;
   if (isRoot) await Promise.all([home, config].map((path) => chown(path, NOBODY.uid, NOBODY.gid)));
-  const { NODE_ENV, PATH } = process.env;
   const env = {
-    NODE_ENV,
-    PATH,
+    NODE_ENV: process.env.NODE_ENV,
+    PATH: process.env.PATH,
     HOME: home,
     GITEA_WORK_DIR: home,
     USER: isRoot ? 'nobody' : userInfo().username,
