@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { foldAt, groupTitledBy, type LogDocument, type StepFold } from '@/lib/logs/document';
@@ -35,6 +36,7 @@ function isInView(list: FlashListRef<LogRow>, index: number): boolean {
 }
 
 export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTopStep }: Props) {
+  const { t } = useTranslation();
   const { rows, open, jump } = place;
   const list = useRef<FlashListRef<LogRow>>(null);
   const { width, height, fontScale } = useWindowDimensions();
@@ -96,7 +98,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
   }
 
   return (
-    <View className="flex-1 bg-surface">
+    <View role="region" aria-label={t('log.title')} className="flex-1 bg-surface">
       <ScrollView
         horizontal
         bounces={false}
