@@ -11,6 +11,7 @@ import { recall, remember } from '../memory';
 import { encodePath, repoPath } from '../paths';
 import { ifOffered, readJson } from '../read';
 import { findJobId, parseJobLink, type JobLink } from './logs-job';
+import { readVersion } from './version';
 
 const repoSchema = z.object({
   name: z.string(),
