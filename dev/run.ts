@@ -29,6 +29,7 @@ function startExpo(options: string[], env: Record<string, string | undefined>): 
     cwd: __dirname,
     stdio: 'inherit',
     env: {
+      EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       ...(!process.stdout.isTTY && { BROWSER: 'none' }),
       ...process.env,
