@@ -110,6 +110,9 @@ export function InboxScreen({ hosts }: { hosts: Host[] }) {
         onMore={queue === 'open' && inbox.hasMore ? inbox.loadMore : undefined}
         onRefresh={refresh}
       />
+      {inbox.loads.map((load) => (
+        <ReadAhead key={load.host.id} load={load} pulls={inbox.pulls} />
+      ))}
     </Screen>
   );
 }

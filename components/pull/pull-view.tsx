@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChecksTab } from '@/components/checks/checks-tab';
 import { ConversationTab } from '@/components/conversation/conversation-tab';
 import { FilesTab } from '@/components/diff/files-tab';
@@ -37,6 +38,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
   const isFocused = useIsFocused();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const { height, fontScale } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   usePrefetchFiles(pull);
 
   const openLine = useCallback((range: LineRange) => {
@@ -75,6 +77,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
           <Checks pull={pull} isVisible={tab === 'checks' && isFocused} />
         </TabPanel>
       </View>
+      {!write && <View className="bg-surface" style={{ height: bottom }} />}
       {write && (
         <PullActions
           pull={pull}

@@ -16,6 +16,8 @@ interface Props {
 export function EmptyState({ icon, title, detail, children }: Props) {
   return (
     <ScrollView
+      // On iOS it would otherwise take the drag that pulls the list around it to refresh.
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-6 py-10"
     >

@@ -28,7 +28,7 @@ export function watchForRecovery({ queryClient, connections }: Runtime): () => v
     const ticks = (ticksOffline.get(hostId) ?? 0) + 1;
     ticksOffline.set(hostId, ticks);
     if ([1, 3, 8].includes(ticks) || ticks % MOST_TICKS_BETWEEN_PROBES === 0) {
-      const probe = connections.of(hostId).client({ priority: 'row' }).identify();
+      const probe = connections.of(hostId).client({ priority: 'row' }).ping();
       probe.then(() => retryFailed(hostId)).catch(() => {});
     }
   }
