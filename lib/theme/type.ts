@@ -13,8 +13,7 @@ export const faces = StyleSheet.create({
   medium: { fontFamily: FONTS.medium },
   semibold: { fontFamily: FONTS.semibold },
   italic: { fontFamily: FONTS.italic },
-  // JetBrains Mono joins `!=` and `=>` through contextual alternates. A reviewer must see each character.
-  mono: { fontFamily: FONTS.mono, fontVariant: ['no-contextual', 'no-common-ligatures'] },
+  mono: { fontFamily: FONTS.mono },
 });
 
 export const sizes = StyleSheet.create({
