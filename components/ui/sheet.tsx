@@ -1,17 +1,28 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, PanResponder, Platform, Pressable, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Animated, Modal, PanResponder, Platform, Pressable, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { BAR_TEXT_SCALE } from '@/lib/theme/type';
+import { FormScroller } from './form-scroller';
 import { IconButton } from './icon-button';
+import { IsWindowShown } from './input';
 import { Text } from './text';
 import { ToastOutlet } from './toast';
 
 const RISE = 48;
 const DISMISS_DRAG = 80;
+const MARGIN = 12;
+/** With less than this above the keyboard, as on a phone held sideways, the title gives way to the text box. */
+const LEAST_HEIGHT_FOR_TITLE = 240;
+
+const useSheetCount = create(() => 0);
+
+export const useIsSheetOpen = (): boolean => useSheetCount((count) => count > 0);
 
 interface Props {
   title: string;
@@ -44,12 +55,29 @@ function useSlide(onClose: () => void) {
   return { offset, dragHandlers: drag.panHandlers };
 }
 
+/** A sheet covers every screen, so it steps aside for one that a link or a notification opens over its own. */
+function useIsPresented(): boolean {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    useSheetCount.setState((count) => count + 1);
+    return () => useSheetCount.setState((count) => count - 1);
+  }, [isFocused]);
+  return isFocused;
+}
+
 /** A panel over the screen. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children, footer, layout = 'form' }: Props) {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { offset, dragHandlers } = useSlide(onClose);
+  const [isShown, setShown] = useState(false);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const hasTitle = useWindowDimensions().height - keyboardHeight >= LEAST_HEIGHT_FOR_TITLE || !keyboardHeight;
+  if (!useIsPresented()) return null;
+
   const flexGrow = layout === 'list' ? 1 : 0;
+  const paddingBottom = Math.max(bottom, MARGIN);
   return (
     <Modal
       transparent
@@ -57,23 +85,28 @@ export function Sheet({ title, onClose, children, footer, layout = 'form' }: Pro
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={MARGIN - paddingBottom}
+        style={{ flex: 1 }}
+      >
         <View
           className="flex-1 justify-end bg-scrim"
-          style={{ paddingTop: top + 12, paddingLeft: left, paddingRight: right }}
+          style={{ paddingTop: top + MARGIN, paddingLeft: left, paddingRight: right }}
         >
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <Animated.View style={{ flexGrow, flexShrink: 1, transform: [{ translateY: offset }] }}>
             <View
               onAccessibilityEscape={onClose}
               className="w-full max-w-prose shrink self-center overflow-hidden rounded-t-sheet bg-surface"
-              style={{ flexGrow, paddingBottom: Math.max(bottom, 12) }}
+              style={{ flexGrow, paddingBottom }}
             >
               <View {...dragHandlers}>
                 <View className="mt-2 h-1 w-9 self-center rounded-full bg-line" />
-                <View className="flex-row items-center pl-4 pr-1.5">
+                <View className={`flex-row items-center pl-4 pr-1.5 ${hasTitle ? '' : 'hidden'}`}>
                   <Text
                     role="heading"
                     size="heading"
@@ -86,13 +119,15 @@ export function Sheet({ title, onClose, children, footer, layout = 'form' }: Pro
                   <IconButton icon={X} color="muted" label={t('common.dismiss')} onPress={onClose} />
                 </View>
               </View>
-              {layout === 'list' ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled">
-                  <View className={layout === 'form' ? 'gap-3 px-4 pb-1' : ''}>{children}</View>
-                </ScrollView>
-              )}
+              <IsWindowShown value={isShown}>
+                {layout === 'list' ? (
+                  <View className="flex-1">{children}</View>
+                ) : (
+                  <FormScroller className={layout === 'form' ? 'gap-3 px-4 pb-1' : ''}>
+                    {children}
+                  </FormScroller>
+                )}
+              </IsWindowShown>
               {footer ? <View className="gap-2 px-4 pt-3">{footer}</View> : null}
             </View>
           </Animated.View>
