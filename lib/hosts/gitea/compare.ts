@@ -62,7 +62,7 @@ async function netChangeOf(
     maxEditLength: MAX_EDITS,
   });
   if (!patch) throw new HostError({ kind: 'tooLarge' });
-  const [change] = splitDiff(patch);
+  const [change] = splitDiff(`diff --git a/file b/file\n${patch}`);
   return {
     ...file,
     content: change?.patch ? 'text' : 'unchanged',
