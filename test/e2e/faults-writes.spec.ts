@@ -1,0 +1,115 @@
+import { action, actionBar, button, refreshPull, sheet, shown, tab, textbox } from './support/find';
+import { expect, test } from './support/fixtures';
+
+const WRITE = /^(POST|PUT) /;
+const writesTo = ({ requests }) => requests.filter(({ method }) => method !== 'GET');
+
+/** Two taps in one task, before anything is drawn again. */
+const doubleTap = (target) => target.evaluate((element) => [element.click(), element.click()]);
+
+for (const kind of ['github', 'gitea'] as const) {
+  test(`fault 4: a write whose answer is lost exists once, on ${kind}`, async ({ app, page, startFake }) => {
+    const host = await startFake(kind);
+    const pull = host.pull({});
+    const loseNextAnswer = () => host.fail({ kind: 'dropAfterWrite' }, { match: WRITE, times: 1 });
+    await app.openPull(host, pull);
+
+    loseNextAnswer();
+    await textbox(page, 'Add a comment').fill('Said once');
+    await button(page, 'Send').tap();
+    await expect(shown(page, 'The server did not answer')).toBeVisible();
+    await app.openPull(host, pull);
+    await expect(textbox(page, 'Add a comment')).toHaveValue('Said once');
+    await button(page, 'Send').tap();
+    await expect(textbox(page, 'Add a comment')).toHaveValue('');
+    expect(pull.comments).toMatchObject([{ body: 'Said once' }]);
+
+    loseNextAnswer();
+    await action(page, 'Request changes').tap();
+    await textbox(page, 'Summary').fill('Objected once');
+    await button(page, 'Submit review').tap();
+    await expect(sheet(page)).toContainText('The server did not answer');
+    await expect(textbox(page, 'Summary')).toHaveValue('Objected once');
+    await button(page, 'Submit review').tap();
+    await expect(sheet(page)).toBeHidden();
+    expect(pull.reviews).toMatchObject([{ body: 'Objected once' }]);
+
+    loseNextAnswer();
+    await action(page, 'Merge').tap();
+    await button(page, 'Confirm').tap();
+    await expect(actionBar(page)).toContainText('Merged');
+    expect(writesTo(host)).toHaveLength(3);
+  });
+}
+
+test('fault 4: a write that never arrived is sent again, although its words were said before', async ({
+  app,
+  page,
+  github,
+}) => {
+  const pull = github.pull({});
+  pull.comment(github.login, '/retest');
+  await app.openPull(github, pull);
+  const mend = github.fail({ kind: 'drop' }, { match: WRITE });
+  await textbox(page, 'Add a comment').fill('/retest');
+  await button(page, 'Send').tap();
+  await expect(shown(page, 'The server did not answer')).toBeVisible();
+  mend();
+  await button(page, 'Send').tap();
+  await expect(textbox(page, 'Add a comment')).toHaveValue('');
+  expect(pull.comments).toHaveLength(2);
+});
+
+test('fault 4: a double tap sends once', async ({ app, page, github }) => {
+  const pull = github.pull({});
+  await app.openPull(github, pull);
+  await textbox(page, 'Add a comment').fill('Once');
+  await doubleTap(button(page, 'Send'));
+  await expect(textbox(page, 'Add a comment')).toHaveValue('');
+  await doubleTap(action(page, 'Approve'));
+  await expect(actionBar(page)).toContainText('Approved');
+  await action(page, 'Merge').tap();
+  await doubleTap(button(page, 'Confirm'));
+  await expect(actionBar(page)).toContainText('Merged');
+  expect(writesTo(github).map(({ path }) => path.split('/').pop())).toEqual(['comments', 'reviews', 'merge']);
+});
+
+async function pushBeforeMerge({ app, page }, host) {
+  const pull = await (await host.repo('harbor/raced')).pull({ files: { 'a.txt': 'what was read\n' } });
+  await pull.whenMergeable?.();
+  await app.openPull(host, pull, 'Files');
+  await expect(shown(page, 'what was read')).toBeVisible();
+  await action(page, 'Merge').tap();
+  await pull.push({ 'a.txt': 'what was slipped in\n' });
+  await pull.whenMergeable?.();
+  await button(page, 'Confirm').tap();
+
+  await expect(sheet(page).getByRole('alert')).toContainText('New commits were pushed');
+  await expect(button(page, 'Confirm')).toBeDisabled();
+  expect(((await pull.read?.()) ?? pull).state).toBe('open');
+  await button(sheet(page), 'Show').tap();
+  await expect(shown(page, 'what was slipped in')).toBeVisible();
+}
+
+test('fault 5: a push between reading and Merge merges nothing', ({ app, page, github }) =>
+  pushBeforeMerge({ app, page }, github));
+
+test('fault 5: the same on real Gitea', ({ app, page, realGitea }) =>
+  pushBeforeMerge({ app, page }, realGitea));
+
+test('an approval carries the commit that was shown, even when a newer one is known', async ({
+  app,
+  page,
+  github,
+}) => {
+  const pull = github.pull({});
+  const { headSha } = pull;
+  await app.openPull(github, pull);
+  await expect(action(page, 'Approve')).toBeVisible();
+  pull.push({ 'late.txt': 'late\n' });
+  await refreshPull(page);
+  await expect(shown(page, 'New commits')).toBeVisible();
+  await action(page, 'Approve').tap();
+  await expect(action(page, 'Approve')).toBeDisabled();
+  expect(pull.reviews).toMatchObject([{ commitId: headSha }]);
+});
