@@ -6,8 +6,10 @@ export interface Span {
   end: number;
 }
 
-const COMMONEST_FIRST = ' e0t:12sa.io-n/r3l54c6789dTZmpu_[hgfb';
+const COMMONEST_FIRST = ' e0t:12sa.io-n/r3l54c6789dTZmpu_hgfby[kvw#ExRFjJ';
 const SHORTEST_TAIL = 3;
+/** For a longer one V8 soon changes to a method that is five times slower on real logs. */
+const LONGEST_TAIL = 6;
 
 function rarityOf(character: string): number {
   const place = COMMONEST_FIRST.indexOf(character);
@@ -37,7 +39,7 @@ export function* linesWith(text: string, needle: string, span: Span): Generator<
   const part = text.slice(span.start, span.end);
   // Engines skip ahead to a needle's first character, which is ten times quicker when that one is rare.
   const skipped = rarestPlaceIn(needle);
-  const tail = needle.slice(skipped);
+  const tail = needle.slice(skipped, skipped + LONGEST_TAIL);
   for (let at = part.indexOf(tail, skipped); at >= 0; at = part.indexOf(tail, at + 1)) {
     if (!part.startsWith(needle, at - skipped)) continue;
     yield lineStartAt(text, span.start + at);
