@@ -14,8 +14,9 @@ import { DRAWN_CHARACTERS, ROW_PADDING, TARGET_HEIGHT } from './log-metrics';
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: ROW_PADDING, paddingHorizontal: ROW_PADDING, borderLeftWidth: 3 },
   groupTitle: { minHeight: TARGET_HEIGHT, alignItems: 'center' },
-  gutter: { textAlign: 'right' },
-  text: { flex: 1 },
+  gutter: { textAlign: 'right', flexShrink: 0 },
+  // iOS keeps a bitmap as large as a text's frame, so the frame must not stretch across an unwrapped log.
+  text: { flexShrink: 1 },
 });
 
 function RestButton({ count, onPress }: { count: number; onPress(): void }) {

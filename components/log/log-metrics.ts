@@ -13,6 +13,8 @@ const GLYPH_WIDTH = 0.6;
 const TIME_CHARACTERS = 9;
 /** Lines break between words, so a wrapped row is not full. */
 const ROW_FILL = 0.8;
+/** iOS draws nothing for a text wider than 8,192 pixels. Longer lines wrap even with wrapping off. */
+const WIDEST_ROW = 2700;
 
 export type LogMetrics = ReturnType<typeof metricsOf>;
 
@@ -23,13 +25,13 @@ export function metricsOf(log: LogDocument, fontScale: number, showsTime: boolea
   return { glyph, gutter, margins: gutter + 4 * ROW_PADDING, lineHeight: sizes.code.lineHeight * fontScale };
 }
 
-/** Wide enough for every line without wrapping. Lines are measured with their timestamps and colour codes. */
+/** Errs on the wide side, since lines are measured with their timestamps and colour codes. */
 export function unwrappedWidth({ text, lineStarts }: LogDocument, { glyph, margins }: LogMetrics): number {
   let longest = 0;
   lineStarts.forEach((start, line) => {
     longest = Math.max(longest, (lineStarts[line + 1] ?? text.length) - start);
   });
-  return Math.min(longest, DRAWN_CHARACTERS) * glyph + margins;
+  return Math.min(longest * glyph + margins, WIDEST_ROW);
 }
 
 /** The row to start from so that the row at `index` ends about `room.height` below it. */
