@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChecksTab } from '@/components/checks/checks-tab';
 import { ConversationTab } from '@/components/conversation/conversation-tab';
 import { FilesTab } from '@/components/diff/files-tab';
+import { useIsTyping } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import type { LineRange } from '@/lib/model/diff';
 import { pullName } from '@/lib/model/pull';
@@ -36,7 +36,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
   const [hasReviewed, setReviewed] = useState(false);
   const { write } = useCan(pull.hostId);
   const isFocused = useIsFocused();
-  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const isTyping = useIsTyping();
   const { height, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   usePrefetchFiles(pull);
