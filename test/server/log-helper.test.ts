@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 import { openForgeDatabase } from '@/server/log-helper/database';
 import { hasPostgres } from './support/database';
 import { createForge, type Forge, HEAD, logText } from './support/forge';
+import { stepsOf } from './support/log-stack';
 import { type Env, makeSecret, type ServerProcess, startService } from './support/process';
 
 const ENGINES = [
@@ -23,8 +24,6 @@ function startHelper(forge: Forge, env: Env = {}) {
     ...env,
   });
 }
-
-const stepsOf = (reply: Response) => JSON.parse(decodeURIComponent(reply.headers.get('X-Log-Steps')!));
 
 for (const { engine, isAvailable } of ENGINES) {
   describe.skipIf(!isAvailable)(`the log helper on ${engine}`, () => {

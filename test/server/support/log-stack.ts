@@ -34,3 +34,5 @@ export async function startLogStack({ databaseUrl, logDirectory, repositories = 
     },
   };
 }
+
+export const stepsOf = (reply: Response) => JSON.parse(decodeURIComponent(reply.headers.get('X-Log-Steps')!));
