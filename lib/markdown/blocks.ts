@@ -35,10 +35,12 @@ const quote: Builder = ({ children }, style) => {
 const code: Builder = (element) => {
   const text = textOf(element);
   const inner = element.children.find((child) => isElement(child, 'code'));
-  const language = element.attributes.lang ?? /language-(\S+)/.exec(inner?.attributes.class ?? '')?.[1] ?? '';
+  const language =
+    element.attributes.lang ?? /language-([\w+#]+)/.exec(inner?.attributes.class ?? '')?.[1] ?? '';
   const content = text.replace(/\n$/, '');
   // An empty suggestion deletes its lines, while one blank line replaces them.
   if (language === 'suggestion') return [block('suggestion', { lines: text ? content.split('\n') : [] })];
+  if (language === 'diff' || language === 'patch') return [block('patch', { text: content })];
   return [block('code', { text: inner ? content : content.replace(/^\n/, ''), language })];
 };
 

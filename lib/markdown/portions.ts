@@ -13,6 +13,7 @@ function weightOf(node: Block): number {
     case 'paragraph':
       return node.spans.reduce((sum, { text }) => sum + 0.25 + text.length / CHARACTERS_PER_VIEW, 0.75);
     case 'code':
+    case 'patch':
       return 3 + Math.min(node.text.length, PIECE_CHARACTERS) / CHARACTERS_PER_VIEW;
     case 'suggestion':
       return 3 + node.lines.length;

@@ -18,7 +18,10 @@ const LAYOUTS: Record<HostKind, Layout> = {
   },
   gitea: {
     // Gitea starts from the repository even after a slash, as in an upload's `/attachments/ID`.
-    resolve: (site, address) => new URL(address.replace(/^\/(?!\/)/, './'), `${repoUrl(site)}/`),
+    resolve: (site, address) =>
+      address.startsWith('/:root/')
+        ? new URL(address.replace('/:root', site.baseUrl))
+        : new URL(address.replace(/^\/(?!\/)/, './'), `${repoUrl(site)}/`),
     teamsPath: 'org',
   },
 };

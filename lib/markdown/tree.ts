@@ -32,6 +32,7 @@ interface Fields {
   strip: { align: Align };
   picture: { url: string; alt: string; width: number | null; height: number | null; link?: Link };
   code: { text: string; language: string };
+  patch: { text: string };
   suggestion: { lines: string[] };
   quote: { alert: AlertKind | null };
   list: { markerLength: number };

@@ -17,6 +17,7 @@ export const conversation = {
   expand: 'Open the full editor',
   send: 'Send',
   sent: 'Comment sent',
+  keptForLater: 'Draft saved · {{reason}}',
   nothingToSend: 'Write something first',
   editor: {
     mode: 'Editor mode',

@@ -103,6 +103,9 @@ describe('links', () => {
       'https://github.com/harbor/dispatch/blob/main/a.md',
       'https://github.com/infra/dns',
     ]);
+    expect(linksIn(parse('[a](/:root/infra)', GITEA))).toEqual([
+      ['a', 'https://example.test:3000/gitea/infra'],
+    ]);
     const body = parse('[a](src/branch/main/a.md) ![shot](/attachments/1234)', GITEA);
     expect(linksIn(body)).toEqual([
       ['a', 'https://example.test:3000/gitea/harbor/dispatch/src/branch/main/a.md'],
