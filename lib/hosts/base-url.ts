@@ -38,6 +38,9 @@ function asWebAddress(typed: string): string | null {
 function parseAddress(typed: string): URL | null {
   if (typed.length > MAX_LENGTH) return null;
   const tidy = typed
+    // A phone's URL class leaves wide letters and dots as they are, but its network stack does not.
+    .normalize('NFKC')
+    .replaceAll('\u3002', '.')
     .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
     .trim()
     .replace(/^git clone\s+/, '')
@@ -92,5 +95,5 @@ export function isPrivateAddress(baseUrl: string): boolean {
   const name = parseAddress(baseUrl)?.hostname.replace(/^\[|[\].]$/g, '');
   if (!name) return false;
   if (ipaddr.isValid(name)) return PRIVATE_RANGES.includes(ipaddr.process(name).range());
-  return !name.includes('.') || PRIVATE_SUFFIX.test(name);
+  return /^[\w-]+$/.test(name) || PRIVATE_SUFFIX.test(name);
 }

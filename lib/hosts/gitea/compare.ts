@@ -1,6 +1,5 @@
-import { createPatch } from 'diff';
 import * as z from 'zod';
-import { splitDiff } from '../../diff/split';
+import { diffTexts } from '../../diff/compare';
 import { HostError, isRefusal } from '../../http/failure';
 import type { Comparison, FileDiff } from '../../model/diff';
 import type { PullRequest } from '../../model/pull';
@@ -13,7 +12,6 @@ import { nullableListingOf } from './wire';
 
 /** Each commit costs a request. */
 const MAX_COMMITS = 50;
-const MAX_EDITS = 2000;
 
 const comparisonSchema = z.object({
   commits: nullableListingOf(z.object({ sha: z.string(), parents: arrayOf(z.object({ sha: z.string() })) })),
@@ -39,6 +37,13 @@ function historiesOf(diffs: FileDiff[][]): FileHistory[] {
   return histories;
 }
 
+function statusOf(oldPath: string | null, newPath: string | null): FileDiff['status'] {
+  if (!oldPath) return 'added';
+  if (!newPath) return 'removed';
+  return oldPath === newPath ? 'modified' : 'renamed';
+}
+
+/** Null when the commits cancel out. */
 async function netChangeOf(
   parts: ClientParts,
   pull: PullRequest,
@@ -49,27 +54,33 @@ async function netChangeOf(
   const oldPath = first.status === 'added' ? null : (first.previousPath ?? first.path);
   const newPath = last.status === 'removed' ? null : last.path;
   if (!oldPath && !newPath) return null;
-  const status = !oldPath ? 'added' : !newPath ? 'removed' : oldPath === newPath ? 'modified' : 'renamed';
-  const file: FileDiff = { ...last, status, previousPath: status === 'renamed' ? oldPath : null };
-  if (last.content === 'binary' || last.content === 'submodule') return file;
+  const status = statusOf(oldPath, newPath);
+  const file = { ...last, status, previousPath: status === 'renamed' ? oldPath : null };
+  if ([first.content, last.content].includes('binary')) return { ...file, content: 'binary', patch: null };
 
-  const read = async (path: string | null, commit: string) =>
-    path ? new TextDecoder().decode(await readFile(parts, pull, path, commit)) : '';
-  const [before, after] = await Promise.all([read(oldPath, since), read(newPath, pull.headSha)]);
-  if (before === after && status === 'modified') return null;
-  const patch = createPatch('file', before, after, undefined, undefined, {
-    context: 3,
-    maxEditLength: MAX_EDITS,
-  });
-  if (!patch) throw new HostError({ kind: 'tooLarge' });
-  const [change] = splitDiff(`diff --git a/file b/file\n${patch}`);
-  return {
-    ...file,
-    content: change?.patch ? 'text' : 'unchanged',
-    patch: change?.patch ?? null,
-    additions: change?.additions ?? 0,
-    deletions: change?.deletions ?? 0,
-  };
+  async function textAt(path: string | null, commit: string, { content, patch }: FileDiff, sign: '-' | '+') {
+    if (!path) return '';
+    // A submodule is no file to read, but its patch names the commit on each side.
+    if (content === 'submodule')
+      return (
+        patch
+          ?.split('\n')
+          .find((line) => line.startsWith(sign))
+          ?.slice(1)
+          .concat('\n') ?? ''
+      );
+    return new TextDecoder().decode(await readFile(parts, pull, path, commit));
+  }
+
+  const texts = await Promise.all([
+    textAt(oldPath, since, first, '-'),
+    textAt(newPath, pull.headSha, last, '+'),
+  ]);
+  const change = { ...file, ...(await diffTexts(...texts)) };
+  if (change.patch) return { ...change, content: last.content === 'submodule' ? 'submodule' : 'text' };
+  return status === 'modified' && !last.modeChange
+    ? null
+    : { ...change, content: oldPath && newPath ? 'unchanged' : 'empty' };
 }
 
 /** A comparison lists commits but has no patch, so it is put together from the commits' own diffs. */

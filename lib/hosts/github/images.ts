@@ -21,7 +21,9 @@ export function ownImageUrl({ host }: ClientParts, link: string): string | null 
   const site = new URL(host.baseUrl);
   // Enterprise Server keeps avatars and attachments on subdomains of its own name.
   const domains = site.host === 'github.com' ? [site.host, ...ASSET_DOMAINS] : [site.host];
-  const isAsset = url.protocol === 'https:' && domains.some((domain) => url.host.endsWith(`.${domain}`));
+  // On a phone, a wide slash inside a name parses as part of it and then ends it when the image loads.
+  const isPlain = url.protocol === 'https:' && /^[\w.-]+$/.test(url.hostname);
+  const isAsset = isPlain && domains.some((domain) => url.host.endsWith(`.${domain}`));
   return url.origin === site.origin || isAsset ? url.href : null;
 }
 

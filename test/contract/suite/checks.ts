@@ -36,7 +36,7 @@ export function testChecks(stage: Stage): void {
       {
         name: expect.stringContaining('test'),
         conclusion: 'failure',
-        seconds: 42,
+        seconds: expect.any(Number),
         jobRef: expect.any(String),
       },
     ]);

@@ -19,6 +19,7 @@ describe('normalizeBaseUrl', () => {
         'git@github.com:a/b.git',
         'ssh://git@ssh.github.com:443/a/b.git',
         'github. com',
+        'https：//ｇithub。com',
         'github.com.',
         '<https://github.com>',
         'git@github.com:123/b.git',
@@ -145,6 +146,7 @@ describe('isPrivateAddress', () => {
   it.each([
     'example.org',
     'local.example.org',
+    'git。example。org',
     '10.0.0.1.example.org',
     '172.32.0.1',
     '203.0.113.9',

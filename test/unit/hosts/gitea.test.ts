@@ -119,3 +119,19 @@ describe('a server with a sub-path and another public address', () => {
     },
   );
 });
+
+it('follows a file through a rename, and a submodule through two moves, since a commit', async () => {
+  const { client, open } = fakeClient('gitea');
+  const at = (digit: string) => ({ content: digit.repeat(40), mode: '160000' });
+  const { seeded, ref } = open({ files: { 'old.txt': 'a\nb\n', module: at('1') } });
+  const since = seeded.headSha;
+  seeded.push({ 'old.txt': null, 'new.txt': 'a\nb\n', module: at('2') });
+  seeded.push({ 'new.txt': 'a\nc\n', module: at('3') });
+  expect((await client.compareSince(await client.getPull(ref), since)).files).toMatchObject([
+    {
+      content: 'submodule',
+      patch: expect.stringMatching(/\n-Subproject commit 1+\n\+Subproject commit 3+$/),
+    },
+    { path: 'new.txt', previousPath: 'old.txt', status: 'renamed', additions: 1, deletions: 1 },
+  ]);
+});
