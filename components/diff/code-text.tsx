@@ -7,11 +7,12 @@ import { useSpans } from './use-spans';
 
 export function SpanText({ spans, sign, styles }: { spans: Span[]; sign: Sign; styles: CodeStyles }) {
   return (
-    <Text style={styles.code} textBreakStrategy="simple">
+    <Text cssInterop={false} style={styles.code} textBreakStrategy="simple">
       {spans.map(({ text, color, mark }, at) =>
         color || mark ? (
           <Text
             key={at}
+            cssInterop={false}
             style={[color && styles.ink[color], mark && styles.mark[mark === 'changed' ? sign : mark]]}
           >
             {text}

@@ -27,7 +27,7 @@ export function rangeOf(path: string, lines: DiffLine[]): LineRange | null {
 }
 
 /** Empty unless one hunk holds the whole range, which is what hosts demand of a comment. */
-export function linesIn(hunks: Hunk[], range: LineRange): DiffLine[] {
+export function linesIn(hunks: Pick<Hunk, 'lines'>[], range: LineRange): DiffLine[] {
   for (const { lines } of hunks) {
     const last = lines.findIndex((line) => isAt(line, range));
     if (last < 0) continue;

@@ -1,8 +1,7 @@
 import { diffArrays } from 'diff';
 import { HostError } from '../http/failure';
-import { countChanges } from './patch';
+import { CONTEXT, countChanges } from './patch';
 
-const CONTEXT = 3;
 /** The search costs the square of this. Lines that only one side has are not counted. */
 const MAX_EDITS = 3000;
 const QUICK_EDITS = 200;

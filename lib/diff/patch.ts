@@ -24,6 +24,9 @@ export interface Hunk {
   lines: DiffLine[];
 }
 
+/** The unchanged lines that git keeps on each side of a change. */
+export const CONTEXT = 3;
+
 const HUNK_HEADER = /^@@ -(\d+)(?:,(\d+))? \+(\d+)(?:,(\d+))? @@(.*)/;
 
 function countOf(text: string, part: string): number {

@@ -61,3 +61,9 @@ export const plainSpans = (text: string, piece = 0): Span[] =>
 /** The columns that a line takes when it is not wrapped. */
 export const columnsOf = (text: string): number =>
   text.includes('\t') ? text.replaceAll('\t', TAB).length : text.length;
+
+/** For a file's name, which can hide its true ending behind a direction mark just as code can. */
+export const visibleText = (text: string): string =>
+  reveal({ text, color: null })
+    .map((span) => span.text)
+    .join('');

@@ -26,6 +26,13 @@ export const keys = {
   thread: (ref: PullRef) => [...pull(ref), 'thread'] as const,
   signedImage: (ref: PullRef, url: string) => [...pull(ref), url, 'signedImage'] as const,
   files: (ref: PullRequest) => [...head(ref), 'files', ref.baseRef] as const,
+  /** What the Files tab reads beyond the diff itself. */
+  ofDiff: (
+    ref: PullRequest,
+    part: 'mergeBase' | 'comparison' | 'lines' | 'completed' | 'images',
+    since: string | null = null,
+    path = '',
+  ) => [...head(ref), 'diff', since ?? ref.baseRef, path, part] as const,
   checks: (ref: Parameters<typeof head>[0]) => [...head(ref), 'checks'] as const,
   /** A check's log and annotations change when it finishes. */
   ofCheck: (ref: Parameters<typeof head>[0], check: Check, part: 'log' | 'logRoute' | 'annotations') =>

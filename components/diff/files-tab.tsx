@@ -1,0 +1,60 @@
+import File from 'lucide-react-native/icons/file';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import type { LineRange } from '@/lib/model/diff';
+import type { PullRequest } from '@/lib/model/pull';
+import type { PlacedDraft } from '@/lib/queries/diff-pending';
+import { useFiles } from '@/lib/queries/pull-reads';
+import type { LineDraft } from '@/lib/storage/line-drafts';
+import { DraftingContext } from './drafting';
+import { FilePages } from './file-pages';
+import { LineComposer } from './line-composer';
+
+/** A new `target` object jumps to that line. */
+export function FilesTab({ pull, target }: { pull: PullRequest; target: LineRange | null }) {
+  const { t } = useTranslation();
+  const [editing, edit] = useState<PlacedDraft | null>(null);
+  const [moving, move] = useState<LineDraft | null>(null);
+  const drafting = useMemo(() => ({ moving, move, edit }), [moving]);
+  // A target's numbers mean other lines in a later commit.
+  const [aim, setAim] = useState({ target, commit: pull.headSha });
+  if (aim.target !== target) setAim({ target, commit: pull.headSha });
+
+  return (
+    <DraftingContext value={drafting}>
+      <QueryView query={useFiles(pull)} hostId={pull.hostId} webUrl={pull.webUrl}>
+        {(files) =>
+          files.length > 0 ? (
+            <FilePages
+              key={pull.headSha}
+              pull={pull}
+              allFiles={files}
+              target={aim.commit === pull.headSha ? target : null}
+            />
+          ) : (
+            <EmptyState
+              icon={File}
+              title={t('diff.noFiles')}
+              detail={
+                pull.changedFiles
+                  ? t('diff.partial', { listed: 0, total: pull.changedFiles })
+                  : t('diff.noFilesDetail')
+              }
+            />
+          )
+        }
+      </QueryView>
+      {editing && (
+        <LineComposer
+          key={editing.draft.id}
+          pull={pull}
+          {...editing}
+          // A slow send may finish after another composer has opened.
+          onClose={() => edit((open) => (open?.draft.id === editing.draft.id ? null : open))}
+        />
+      )}
+    </DraftingContext>
+  );
+}
