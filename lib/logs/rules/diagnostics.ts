@@ -63,7 +63,7 @@ export const FINDING_RULES: Rule[] = [
   // pre-commit, codespell, a check that generated files are committed
   { clue: 'ail', line: /\.{3}Failed$/, below: /^(?!- (?:hook id|exit code|duration))\S/ },
   { clue: '==>', line: /^\S+:\d+: \S+ ==> / },
-  { clue: '--git', line: /^diff --git a\// },
+  { clue: '+++ ', line: /^\+\+\+ \S/, next: /^@@ -\d/ },
   // Coverage gates and audits
   {
     clue: 'overage',

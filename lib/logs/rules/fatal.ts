@@ -2,7 +2,7 @@ import type { Rule } from './rule';
 
 /** How programs and scripts word a complaint. A count such as "0 errors" is none. */
 export const TROUBLE =
-  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|could not|not found|denied|refused|timed out|mismatch|does not (?:match|exist)|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
+  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|can't|could not|couldn't|not found|no such|not set|not allowed|unexpected|unrecognized|unsupported|denied|refused|timed out|mismatch|does not (?:match|exist)|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
 
 /** The message with which a program or package manager gives up. */
 export const FATAL_RULES: Rule[] = [
@@ -17,6 +17,8 @@ export const FATAL_RULES: Rule[] = [
     line: /^(?:Exception in thread |Unhandled exception|(?:Caused by: )?[\w.$]*Exception: \S)/,
   },
   { clue: 'rror', line: /^\S+:\d+:in .+ \([\w:]+Error\)$|^\*\* \([\w.]+Error\) / },
+  { clue: 'python', line: /^\S*python[\d.]*(?:\.exe)?: (?:No module named|can't open file) / },
+  { clue: 'No ', line: /^No (?:tests?(?: files)? found|files matching the pattern)/ },
   // Crashes in Go, Rust and C
   { clue: 'panic', line: /^panic: |^thread '.+ panicked at / },
   { clue: 'Sanitizer', line: /(?:ERROR|WARNING): \w+Sanitizer: / },
@@ -56,6 +58,7 @@ export const FATAL_RULES: Rule[] = [
   { clue: 'FAIL', line: /^fatal: \[.+\]: FAILED! |^Error: (?:UPGRADE|INSTALLATION) FAILED: / },
   // The shell and the machine
   { clue: 'found', line: /: command not found$|^\S*sh: (?:line )?\d+: \S+ not found$/ },
+  { clue: 'sh: ', line: /^\S*sh: (?:-c: )?(?:line )?\d+: (?!warning|.* Terminated)/ },
   { clue: 'recognized', line: /' is not recognized as / },
   { clue: 'No ', line: /^\S+: line \d+: .+: No such file|\bNo space left on device|\*\*\* No rule to make/ },
   { clue: 'denied', line: /^\S+: .+: Permission denied$/ },
@@ -69,7 +72,8 @@ export const SUMMARY_RULES: Rule[] = [
   // Gradle, Maven, pytest, CTest, Sphinx
   { clue: 'wrong', line: /^\* What went wrong:/ },
   { clue: 'ERR', line: /^\[ERROR\] Failed to execute goal / },
-  { clue: 'FAIL', line: /^FAILED \S+::\S|^The following tests FAILED:/ },
+  { clue: 'FAIL', line: /^FAILED \S+::\S/ },
+  { clue: '***', line: /^\d+\/\d+ +Test +#\d+: .+\*\*\*(?:Failed|Timeout|Exception)/ },
   { clue: 'rror', line: /^Warning, treated as error:/ },
 ];
 

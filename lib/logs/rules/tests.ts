@@ -47,6 +47,7 @@ export const TEST_RULES: Rule[] = [
   { clue: '==> X', line: /^==> X / },
   // dotnet test
   { clue: 'ail', line: /^Failed \S.* \[[^\]]+s\]$/, below: /^Error Message:/ },
+  { clue: 'ail', line: /^failed \S.* \((?:\d+m?s ?)+\)$/ },
   // PHPUnit, Pest, Minitest, ExUnit
   { clue: 'There w', line: /^There (?:was|were) \d+ (?:failure|error)s?:$/, below: /^(?!\d+\) )\S/ },
   { clue: 'FAIL', line: /^FAILED {2}\S+ > / },

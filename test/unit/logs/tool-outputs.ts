@@ -155,6 +155,22 @@ ERROR: No matching distribution found for zones==9`,
   apt: `»E: Unable to locate package libzone-dev`,
   curl: `»curl: (22) The requested URL returned error: 404`,
   bash: `»/tmp/step.sh: line 1: zonecheck: command not found`,
+  'an unset variable': `»/tmp/step.sh: line 1: ZONE: unbound variable`,
+  'python -m': `»/usr/bin/python3: No module named pytest`,
+  ctest: `1/1 Test #1: zones ............***Failed    0.01 sec
+»ttl is 30, wanted 60
+
+0% tests passed, 1 tests failed out of 1
+
+The following tests FAILED:
+Errors while running CTest`,
+  'git diff --exit-code': `diff --git a/zones.json b/zones.json
+index 1111111..2222222 100644
+--- a/zones.json
++++ b/zones.json
+@@ -1 +1 @@
+-30
+»+60`,
   'a compiler inside Docker': `»#9 4.210 src/zone.ts(4,7): error TS2304: Cannot find name 'ttl'.
 #9 ERROR: process "/bin/sh -c npm run build" did not complete successfully: exit code: 2`,
   'an unknown tool inside Docker': `------
