@@ -12,7 +12,7 @@ export interface PullLink extends RepoRef {
 const NUMBER = /^[1-9]\d{0,9}$/;
 const SITE_AT_ROOT = /^((www|api)\.)?(github\.com|[^.]+\.ghe\.com|codeberg\.org|gitea\.com)$/i;
 const REPO_PAGE =
-  /^(pulls?|issues|tree|blob|blame|src|raw|commits?|compare|branches|tags|releases|actions|wiki|activity|projects|labels|milestones|discussions|settings)$/i;
+  /^(pulls?|issues|tree|blob|blame|src|raw|commits?|compare|branches|tags|releases|actions|wiki|activity|projects|labels|milestones|discussions|settings|forks|stars|graphs?|security)$/i;
 
 /** Turns the address of an API resource into that of its page, and a site's alias into its name. */
 function asPage([server = '', ...path]: string[]): [string, ...string[]] {
@@ -30,6 +30,7 @@ export function parseRepo(typed: string): RepoRef | null {
       .replace(/\s*\/\s*/g, '/')
       .replace(/^[\w.-]+@([^/:]+):/, 'ssh://$1/'),
   );
+  if (scheme && !/^(https?|ssh|git|git\+\w+)$/.test(scheme)) return null;
   const [first = ''] = segments;
   // An owner's name may hold a dot too, so two segments alone are a repository.
   const hasServer =

@@ -26,8 +26,9 @@ export class App {
     private readonly url: string,
   ) {}
 
-  /** A first start, with these hosts saved and their tokens in the keychain. */
+  /** A fresh install, with these hosts saved and their tokens in the keychain. */
   async launch(hosts: HostSource[] = [], { path = '/', ...options }: LaunchOptions = {}): Promise<void> {
+    if (this.seed) await this.uninstall();
     await this.start({ hosts: hosts.map(seedOf), ...options }, path);
   }
 
@@ -70,6 +71,12 @@ export class App {
       await expect(this.page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
       await this.page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
     }
+  }
+
+  private async uninstall() {
+    // A file of the app's origin on which no app runs that could write again.
+    await this.page.goto(`${this.url}/metadata.json`);
+    await this.page.evaluate(() => [localStorage, sessionStorage].forEach((storage) => storage.clear()));
   }
 
   private async start(seed: Seed, path: string) {
