@@ -12,7 +12,7 @@ export interface LoggedRequest {
   bytesSent: number;
 }
 
-export interface RateLimit {
+interface RateLimit {
   kind: 'rateLimit';
   status?: 403 | 429;
   /** The default is every quota. */

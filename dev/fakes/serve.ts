@@ -2,7 +2,7 @@ import { FakeHost } from './host';
 import { listen, type ListenOptions } from './listener';
 import type { FakeKind, ForgeOptions } from './model/forge';
 
-export interface FakeHostOptions extends ForgeOptions, ListenOptions {
+interface FakeHostOptions extends ForgeOptions, ListenOptions {
   /** Such as `/gitea`. */
   subPath?: string;
 }
