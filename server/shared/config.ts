@@ -22,7 +22,7 @@ export const jsonText = z.string().transform((text, context): unknown => {
 });
 
 /** A schema's own message, which leaves a missing variable to be reported as missing. */
-export function unlessMissing(message: string) {
+function unlessMissing(message: string) {
   return (issue: { input?: unknown }) => (issue.input === undefined ? undefined : message);
 }
 

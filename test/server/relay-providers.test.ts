@@ -7,6 +7,8 @@ import type { Failure } from './support/push-stand-in';
 import { createRelayWorld, type RelayWorld } from './support/relay-stack';
 import { announce } from './support/webhooks';
 
+type Fault = Failure | 'hangs up' | 'stays silent';
+
 describe.skipIf(!hasPostgres)('the relay on PostgreSQL and its push providers', () => {
   let world: RelayWorld;
   let relay: ServerProcess;
@@ -18,7 +20,7 @@ describe.skipIf(!hasPostgres)('the relay on PostgreSQL and its push providers', 
   }
 
   /** What becomes of one push each to an iPhone and an Android phone, when the first attempt meets these. */
-  async function afterFirstAttempt(apns: Failure | 'hangUp', fcm: Failure | 'hangUp') {
+  async function afterFirstAttempt(apns: Fault, fcm: Fault) {
     const cases = [
       { provider: world.apns, device: iphone(), failure: apns },
       { provider: world.fcm, device: android(), failure: fcm },
@@ -27,8 +29,8 @@ describe.skipIf(!hasPostgres)('the relay on PostgreSQL and its push providers', 
       await register(relay.url, world.key, device);
       provider.intercept = () => {
         provider.intercept = () => undefined;
-        if (failure !== 'hangUp') return failure;
-        provider.dropConnections();
+        if (typeof failure === 'object') return failure;
+        if (failure === 'hangs up') provider.dropConnections();
         return new Promise(() => {});
       };
     }
@@ -107,11 +109,12 @@ describe.skipIf(!hasPostgres)('the relay on PostgreSQL and its push providers', 
     expect(outcomes).toEqual(both({ attempts: 2, pushes: 1, isKept: true }));
   });
 
-  it('connects and tries again when a provider hangs up', async () => {
-    expect(await afterFirstAttempt('hangUp', 'hangUp')).toEqual(
-      both({ attempts: 2, pushes: 1, isKept: true }),
-    );
-  });
+  it.each(['hangs up', 'stays silent'] as const)(
+    'connects and tries again when a provider %s',
+    async (fault) => {
+      expect(await afterFirstAttempt(fault, fault)).toEqual(both({ attempts: 2, pushes: 1, isKept: true }));
+    },
+  );
 
   it('leaves FCM alone for as long as it asks', async () => {
     const phone = android();

@@ -16,20 +16,17 @@ export function createHttp2Client(origin: string) {
 
   return async function post(path: string, headers: OutgoingHttpHeaders, body: string) {
     const session = openSession();
+    // The whole connection goes, because one that died silently would time out every later request too.
+    const timer = setTimeout(() => session.destroy(new Error(`${origin} did not answer`)), REQUEST_LIMIT_MS);
     try {
-      const request = session.request(
-        { ':method': 'POST', ':path': path, ...headers },
-        { signal: AbortSignal.timeout(REQUEST_LIMIT_MS) },
-      );
+      const request = session.request({ ':method': 'POST', ':path': path, ...headers });
       let status: number | undefined;
       request.once('response', (reply) => (status = reply[':status']));
       const answer = await text(request.end(body));
       if (!status) throw new Error('The connection closed without an answer');
       return { status, body: answer };
-    } catch (error) {
-      // A connection that died silently would time out every later request too.
-      session.destroy();
-      throw error;
+    } finally {
+      clearTimeout(timer);
     }
   };
 }

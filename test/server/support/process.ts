@@ -14,8 +14,7 @@ let buildDirectory: string | undefined;
 
 /** Each test worker builds into a folder of its own, so that none reads a file that another is writing. */
 function buildServices() {
-  const { VITEST_POOL_ID, TEST_PARALLEL_INDEX = 'main' } = process.env;
-  const directory = `dist/tests/${VITEST_POOL_ID ? `vitest-${VITEST_POOL_ID}` : TEST_PARALLEL_INDEX}`;
+  const directory = `dist/tests/${process.env.VITEST_POOL_ID ?? 'x'}-${process.env.TEST_PARALLEL_INDEX ?? 'x'}`;
   execSync(`npm run build --workspace server -- --outdir=${directory}`, { cwd: ROOT });
   return `server/${directory}`;
 }
