@@ -19,8 +19,15 @@ export async function buildWebApp(): Promise<void> {
 }
 
 /** Serves the last build on a free port. Any path that is no file gets the app. */
-export async function serveWebApp() {
-  const { fetch } = new Hono().use(serveStatic({ root: WEB_BUILD }), serveStatic({ path: WEB_PAGE }));
+export async function serveWebApp({ isCached = false } = {}) {
+  const { fetch } = new Hono().use(
+    (context, next) => {
+      if (isCached) context.header('Cache-Control', 'max-age=86400');
+      return next();
+    },
+    serveStatic({ root: WEB_BUILD }),
+    serveStatic({ path: WEB_PAGE }),
+  );
   const server = serve({ fetch, hostname: '127.0.0.1', port: 0, overrideGlobalObjects: false }) as Server;
   await once(server, 'listening');
   return {
