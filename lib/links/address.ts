@@ -2,11 +2,14 @@ const MAX_LENGTH = 2000;
 const SCHEME = /^([a-z][a-z\d+]*):\/\//i;
 const SERVER = /^(\[[\da-f:.]+\]|[^\s\0-,./:-@[-^`{-\x7f]+(\.[^\s\0-,./:-@[-^`{-\x7f]+)*\.?)(:\d+)?$/i;
 
+/** A phone's `URL` leaves full-width dots and slashes alone, but its system maps them when it connects. */
+const narrowed = (text: string) => text.normalize('NFKC').replaceAll('。', '.');
+
 /** Drops what comes along when an address is copied from a message. Empty when it is too long to be one. */
 export const tidy = (typed: string): string =>
   typed.length > MAX_LENGTH
     ? ''
-    : typed
+    : narrowed(typed)
         .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
         .trim()
         .replace(/^[<"'`]|[>"'`]$/g, '');
@@ -22,7 +25,7 @@ export function splitAddress(address: string): { scheme: string | null; segments
 
 /** `name[:port]` in its usual spelling, or null when the text is anything else, such as `user@name`. */
 export function parseServer(text: string, scheme: string): string | null {
-  if (!SERVER.test(text)) return null;
+  if (!SERVER.test(text) || narrowed(text) !== text) return null;
   try {
     const { hostname, port } = new URL(`${scheme}://${text}`);
     return hostname.replace(/\.$/, '') + (port && `:${port}`);

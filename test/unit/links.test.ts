@@ -95,6 +95,7 @@ describe('parsePullLink', () => {
     'https://github.com/harbor/dispatch/tree/main/pull/7',
     'pullfinch://host?baseUrl=https://other.example',
     'pullfinch://pr/harbor/dispatch/7',
+    'pullfinch://pr/other%E3%80%82example/harbor/dispatch/7',
     'pullfinch://pr/github.com/harbor/%2e%2e/7',
     'pullfinch://pr/github.com/harbor/a%2Fb/7',
     'pullfinch://pr/github.com/harbor/%E0%A4/7',
@@ -160,6 +161,7 @@ describe('parseServiceAddress', () => {
     ['https://relay.example#aB+/c=', 'https://relay.example', 'aB+/c='],
     [' Relay.Example:8443/push/ # key\n', 'https://relay.example:8443/push', 'key'],
     ['http://192.168.1.9:8080/#key', 'http://192.168.1.9:8080', 'key'],
+    ['https：／／relay。example＃key', 'https://relay.example', 'key'],
     ['https://relay.example#', 'https://relay.example', null],
   ])('reads %j', (typed, url, key) => expect(parseServiceAddress(typed)).toEqual({ url, key }));
 
