@@ -56,7 +56,7 @@ async function makeOwner(site: Site, organization: string) {
 
 /**
  * Opening a pull request starts the gitea program once for each git hook, only for it to see that the push
- * is the server's own and stop. That is nine tenths of the time it takes. Returns what puts the hooks back.
+ * is the server's own and stop. Bulk seeding skips that. Returns what puts the hooks back.
  */
 async function suspendHooks(site: Site, fullName: string) {
   const hooks = join(site.home, 'data/gitea-repositories', `${fullName.toLowerCase()}.git/hooks`);

@@ -3,9 +3,11 @@ import type { PullPage, PullSummary } from '@/lib/model/pull';
 import type { Stage } from './stage';
 
 const OWNER = 'queues';
-const MANY = 52;
+const BUSY_AUTHOR = 'heron';
+const SEEDING_MS = 400_000;
 
-const numbered = (prefix: string) => Array.from({ length: MANY }, (_, index) => `${prefix} ${index}`);
+/** More than one page of them. */
+const busyTitles = Array.from({ length: 52 }, (_, index) => `asked ${index}`).sort();
 const specOf = (title: string, more = {}) => ({
   title,
   files: { [`${title}.txt`]: `${title}\n` },
@@ -31,16 +33,11 @@ async function readToEnd(readPage: (cursor: string | null) => Promise<PullPage>)
 }
 
 export function testQueues(stage: Stage): void {
-  const busyTitles = [...numbered('asked'), ...numbered('mine')].sort();
-
   beforeAll(async () => {
     const { server } = stage;
     const me = server.login;
     const busy = await server.repo(`${OWNER}/busy`);
-    const specs = [
-      ...numbered('asked').map((title) => specOf(title, { reviewers: [me] })),
-      ...numbered('mine').map((title) => specOf(title, { author: me })),
-    ];
+    const specs = busyTitles.map((title) => specOf(title, { author: BUSY_AUTHOR, reviewers: [me] }));
     await (stage.isReal() ? busy.pulls(specs) : specs.map((spec) => busy.pull(spec)));
 
     await server.team(`${OWNER}-team/core`, [me]);
@@ -55,21 +52,22 @@ export function testQueues(stage: Stage): void {
     const joined = await server.repo(`${OWNER}/joined`, { watched: false });
     await (await joined.pull(specOf('reviewed', { reviewers: [me] }))).review(me, 'approved');
     await joined.pull(specOf('neighbour'));
-  });
+  }, SEEDING_MS);
 
   it('finds every review request, also those made to my team, and none that I have answered', async () => {
     const { pulls, gap } = await stage.client.listInvolved();
-    expect(titlesOf(pulls.filter((pull) => pull.reviewRequestedMe))).toEqual(
-      [...numbered('asked'), 'team'].sort(),
-    );
+    expect(titlesOf(pulls.filter((pull) => pull.reviewRequestedMe))).toEqual([...busyTitles, 'team'].sort());
     expect(titlesOf(pulls.filter((pull) => pull.reviewedByMe))).toEqual(['reviewed']);
     expect(gap).toBeNull();
   });
 
   it('finds all of my own, and hands rows over as they arrive', async () => {
     const sizes: number[] = [];
-    const { pulls } = await stage.client.listInvolved((rows) => sizes.push(rows.length));
-    expect(titlesOf(pulls.filter((pull) => pull.isMine))).toEqual(numbered('mine').sort());
+    const author = stage.clientWith(await stage.server.addToken({ login: BUSY_AUTHOR }), {
+      login: BUSY_AUTHOR,
+    });
+    const { pulls } = await author.listInvolved((rows) => sizes.push(rows.length));
+    expect(titlesOf(pulls.filter((pull) => pull.isMine))).toEqual(busyTitles);
     expect(sizes[0]).toBeLessThan(pulls.length);
     expect(sizes.at(-1)).toBe(pulls.length);
   });
