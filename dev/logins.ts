@@ -8,3 +8,6 @@ export const TOKENS = {
   forgejo: 'fake-forgejo-token',
   forgejo16: 'fake-forgejo16-token',
 };
+
+/** Every account's password on the real, throwaway Gitea. */
+export const PASSWORD = 'throwaway-password-1';

@@ -6,10 +6,10 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
+import { PASSWORD } from '../logins';
 import { waitFor } from './wait';
 
 export const ADMIN = 'keeper';
-export const PASSWORD = 'throwaway-password-1';
 const NOBODY = { uid: 65534, gid: 65534 };
 
 const isInstalled = (process.env.PATH ?? '')

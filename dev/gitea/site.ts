@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { ADMIN, PASSWORD, type launchServer } from './server';
+import { PASSWORD } from '../logins';
+import { ADMIN, type launchServer } from './server';
 
 /** Makes each named thing once, however many callers ask for it. */
 export function onceEach<T>(make: (name: string) => Promise<T>): (name: string) => Promise<T> {
