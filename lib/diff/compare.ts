@@ -1,5 +1,4 @@
 import { diffArrays } from 'diff';
-import { HostError } from '../http/failure';
 import { CONTEXT, countChanges } from './patch';
 
 /** The search costs the square of this. Lines that only one side has are not counted. */
@@ -42,6 +41,18 @@ function searchOf(before: string[], after: string[]) {
 
 /** The positions of the lines that two lists share, or undefined when finding them would hold up a frame. */
 export const matchLines = (before: string[], after: string[]) => searchOf(before, after).quickly();
+
+/** A true diff, though not the shortest: all between the first change and the last counts as replaced. */
+function matchEnds(before: string[], after: string[]): Match[] {
+  const most = Math.min(before.length, after.length);
+  const matches: Match[] = [];
+  let start = 0;
+  for (; start < most && before[start] === after[start]; start++) matches.push([start, start]);
+  let end = 0;
+  while (start + end < most && before[before.length - 1 - end] === after[after.length - 1 - end]) end++;
+  for (; end > 0; end--) matches.push([before.length - end, after.length - end]);
+  return matches;
+}
 
 /** Each line keeps its newline, so that a last line without one differs from the same line with one. */
 function linesOf(text: string): string[] {
@@ -87,8 +98,7 @@ function patchOf(before: string[], after: string[], matches: Match[]): string {
 export async function diffTexts(oldText: string, newText: string) {
   const [before, after] = [linesOf(oldText), linesOf(newText)];
   const search = searchOf(before, after);
-  const matches = search.quickly() ?? (await search.inSlices());
-  if (!matches) throw new HostError({ kind: 'tooLarge' });
+  const matches = search.quickly() ?? (await search.inSlices()) ?? matchEnds(before, after);
   const patch = patchOf(before, after, matches);
   return { patch: patch || null, ...countChanges(patch) };
 }

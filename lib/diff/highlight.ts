@@ -31,9 +31,6 @@ export function languageOf(path: string): Language | undefined {
   return LANGUAGE_BY_NAME.get(parts[0] === 'dockerfile' ? 'docker' : (parts.pop() ?? ''));
 }
 
-export const languageOfFence = (info: string): Language | undefined =>
-  LANGUAGE_BY_NAME.get(/[\w+#]+/.exec(info)?.[0].toLowerCase() ?? '');
-
 export const colourablePart = (line: string): string => (line.length > MAX_COLOURED_LINE ? '' : line);
 
 type Nodes = ReturnType<typeof refractor.highlight>['children'];
