@@ -3,6 +3,7 @@ import type { PlacedDraft } from '@/lib/queries/diff-pending';
 import type { LineDraft } from '@/lib/storage/line-drafts';
 
 interface Drafting {
+  drafts: PlacedDraft[];
   /** The draft that is waiting to be given a new line. */
   moving: LineDraft | null;
   move(draft: LineDraft | null): void;
@@ -10,4 +11,4 @@ interface Drafting {
   edit(placed: PlacedDraft): void;
 }
 
-export const DraftingContext = createContext<Drafting>({ moving: null, move() {}, edit() {} });
+export const DraftingContext = createContext<Drafting>({ drafts: [], moving: null, move() {}, edit() {} });

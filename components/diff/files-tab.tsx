@@ -1,23 +1,39 @@
 import File from 'lucide-react-native/icons/file';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import type { LineRange } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
-import type { PlacedDraft } from '@/lib/queries/diff-pending';
+import { usePlacedDrafts, type PlacedDraft } from '@/lib/queries/diff-pending';
+import { useCan } from '@/lib/queries/host-state';
 import { useFiles } from '@/lib/queries/pull-reads';
 import type { LineDraft } from '@/lib/storage/line-drafts';
 import { DraftingContext } from './drafting';
 import { FilePages } from './file-pages';
 import { LineComposer } from './line-composer';
 
+const Pages = memo(FilePages);
+const NONE: PlacedDraft[] = [];
+
 /** A new `target` object jumps to that line. */
 export function FilesTab({ pull, target }: { pull: PullRequest; target: LineRange | null }) {
   const { t } = useTranslation();
-  const [editing, edit] = useState<PlacedDraft | null>(null);
+  const [editing, setEditing] = useState<(PlacedDraft & { behind: PlacedDraft[] }) | null>(null);
   const [moving, move] = useState<LineDraft | null>(null);
-  const drafting = useMemo(() => ({ moving, move, edit }), [moving]);
+  const { commentOnLines } = useCan(pull.hostId);
+  const stored = usePlacedDrafts(pull);
+  // The cards behind the composer wait for it to close, so that a keystroke redraws no list.
+  const drafts = commentOnLines ? (editing?.behind ?? stored) : NONE;
+  const drafting = useMemo(
+    () => ({
+      drafts,
+      moving,
+      move,
+      edit: (placed: PlacedDraft) => setEditing({ ...placed, behind: drafts }),
+    }),
+    [drafts, moving],
+  );
   // A target's numbers mean other lines in a later commit.
   const [aim, setAim] = useState({ target, commit: pull.headSha });
   if (aim.target !== target) setAim({ target, commit: pull.headSha });
@@ -27,7 +43,7 @@ export function FilesTab({ pull, target }: { pull: PullRequest; target: LineRang
       <QueryView query={useFiles(pull)} hostId={pull.hostId} webUrl={pull.webUrl}>
         {(files) =>
           files.length > 0 ? (
-            <FilePages
+            <Pages
               key={pull.headSha}
               pull={pull}
               allFiles={files}
@@ -50,9 +66,10 @@ export function FilesTab({ pull, target }: { pull: PullRequest; target: LineRang
         <LineComposer
           key={editing.draft.id}
           pull={pull}
-          {...editing}
+          draft={editing.draft}
+          range={editing.range}
           // A slow send may finish after another composer has opened.
-          onClose={() => edit((open) => (open?.draft.id === editing.draft.id ? null : open))}
+          onClose={() => setEditing((open) => (open?.draft.id === editing.draft.id ? null : open))}
         />
       )}
     </DraftingContext>

@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { LineRange } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
-import { usePlacedDrafts } from '@/lib/queries/diff-pending';
 import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 import { DraftCard } from './draft-card';
 import { DraftingContext } from './drafting';
@@ -20,9 +19,8 @@ const LEAST_WIDTH_FOR_WORDS = 385;
 export function UnsentComments({ pull, onShow }: { pull: PullRequest; onShow(range: LineRange): void }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { moving, move, edit } = useContext(DraftingContext);
+  const { drafts, moving, move, edit } = useContext(DraftingContext);
   const [isOpen, setOpen] = useState(false);
-  const drafts = usePlacedDrafts(pull);
   if (isOpen && drafts.length === 0) setOpen(false);
   if (drafts.length === 0) return null;
 
@@ -59,7 +57,7 @@ export function UnsentComments({ pull, onShow }: { pull: PullRequest; onShow(ran
               {t('diff.draft.howToSend')}
             </Text>
           )}
-          <DraftingContext value={{ moving, move: closing(move), edit: closing(edit) }}>
+          <DraftingContext value={{ drafts, moving, move: closing(move), edit: closing(edit) }}>
             {drafts.map((placed) => (
               <DraftCard key={placed.draft.id} pull={pull} {...placed} onShow={closing(onShow)} />
             ))}

@@ -1,11 +1,10 @@
-import { useContext, useDeferredValue, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/toast';
 import { hunksOf, rangeOf } from '@/lib/diff/anchor';
 import { pinTo } from '@/lib/diff/follow';
 import type { DiffLine } from '@/lib/diff/patch';
 import type { LinePoint } from '@/lib/model/diff';
-import { usePlacedDrafts } from '@/lib/queries/diff-pending';
 import type { ShownFile } from '@/lib/queries/diff-reads';
 import { useCan } from '@/lib/queries/host-state';
 import { useFiles, useThread } from '@/lib/queries/pull-reads';
@@ -23,19 +22,16 @@ const isSamePoint = (a?: LinePoint | null, b?: LinePoint | null) =>
 export function useFileComments({ pull, file, since }: ShownFile) {
   const { t } = useTranslation();
   const can = useCan(pull.hostId);
-  const { moving, move, edit } = useContext(DraftingContext);
+  const { drafts, moving, move, edit } = useContext(DraftingContext);
   const items = useThread(pull).data;
   const whole = useFiles(pull).data?.find(({ path }) => path === file.path);
-  const drafts = usePlacedDrafts(pull);
 
-  // The cards behind the composer must not hold up a keystroke.
-  const drawnDrafts = useDeferredValue(drafts);
   const notes = useMemo(
     () =>
-      (whole ? notesOf(whole, items ?? [], drawnDrafts) : []).filter(
+      (whole ? notesOf(whole, items ?? [], drafts) : []).filter(
         ({ point }) => !since || point?.side !== 'old',
       ),
-    [whole, items, drawnDrafts, since],
+    [whole, items, drafts, since],
   );
 
   function comment(lines: DiffLine[]): boolean {

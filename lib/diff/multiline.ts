@@ -59,3 +59,24 @@ export function enclosureAfter(code: string, family: Family, before?: Enclosure)
     enclosure = ENCLOSURES.get(match[0]);
   }
 }
+
+const LEADS_TO_A_STRING = /(?:[:=(,[{+\\]|\breturn)\s*[rbfu]*$/i;
+
+/** A hunk often begins in the last lines of a doc comment or a docstring. Its stray end gives that away. */
+export function enclosureBefore(code: string, family: Family): Enclosure | undefined {
+  const first = /\/\*|\*\/|"""/.exec(code);
+  if (
+    !first ||
+    first[0] === '/*' ||
+    code
+      .slice(first.index + first[0].length)
+      .split('\n', 1)[0]
+      ?.trim()
+  )
+    return undefined;
+  if (first[0] === '*/') return enclosureAfter('/*', family);
+  const isUnpaired = code.split('"""').length % 2 === 0;
+  return isUnpaired && !LEADS_TO_A_STRING.test(code.slice(0, first.index))
+    ? enclosureAfter('"""', family)
+    : undefined;
+}

@@ -1,5 +1,5 @@
 import { colourablePart, highlight, languageOf, type Token } from './highlight';
-import { enclosureAfter, type Enclosure } from './multiline';
+import { enclosureAfter, enclosureBefore, type Enclosure } from './multiline';
 import type { DiffLine, Sign } from './patch';
 import { MAX_DRAWN_LENGTH, plainSpans, spansOf, withoutCr, type Span } from './spans';
 import { changedWords, pairLines } from './words';
@@ -13,7 +13,7 @@ export type CodeLine = Pick<DiffLine, 'sign' | 'text'>;
 export type Painter = (index: number) => Span[] | undefined;
 
 /** Each side is read as a text of its own: a comment that a removed line opens does not cover added ones. */
-function createTokenizer(lines: CodeLine[], path: string, otherSign: Sign) {
+function createTokenizer(lines: CodeLine[], path: string, otherSign: Sign, startsMidFile: boolean) {
   const language = languageOf(path);
   const enclosures: (Enclosure | undefined)[] = [undefined];
   const tokens = new Map<CodeLine | undefined, Token[] | undefined>();
@@ -26,8 +26,11 @@ function createTokenizer(lines: CodeLine[], path: string, otherSign: Sign) {
     for (let scanned = 0; language && enclosures.length <= chunk + 1; scanned++) {
       if (scanned === CHUNKS_SCANNED_AT_ONCE) return undefined;
       const next = enclosures.length - 1;
-      const code = linesOf(next).map(({ text }) => colourablePart(text));
-      enclosures.push(enclosureAfter(code.join('\n'), language.family, enclosures[next]));
+      const code = linesOf(next)
+        .map(({ text }) => colourablePart(text))
+        .join('\n');
+      if (next === 0 && startsMidFile) enclosures[0] = enclosureBefore(code, language.family);
+      enclosures.push(enclosureAfter(code, language.family, enclosures[next]));
     }
     const own = linesOf(chunk);
     const code = [
@@ -61,9 +64,9 @@ function createPairer(lines: CodeLine[]) {
 }
 
 /** Colours the consecutive lines of a hunk and marks their changed words, only as far as it is asked to. */
-export function createPainter(lines: CodeLine[], path: string): Painter {
-  const oldTokens = createTokenizer(lines, path, '+');
-  const newTokens = createTokenizer(lines, path, '-');
+export function createPainter(lines: CodeLine[], path: string, startsMidFile = false): Painter {
+  const oldTokens = createTokenizer(lines, path, '+', startsMidFile);
+  const newTokens = createTokenizer(lines, path, '-', startsMidFile);
   const partnerOf = createPairer(lines);
 
   return (index) => {

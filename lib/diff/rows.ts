@@ -56,7 +56,7 @@ export function codeRowsOf(
       rows.push({ type: 'gap', gap: section });
       continue;
     }
-    const painter = createPainter(section, path);
+    const painter = createPainter(section, path, section !== sections[0]);
     let index = 0;
     const rowOf = (line: DiffLine): LineRow => ({ type: 'line', line, section, index: index++, painter });
     if (!isSplit) {

@@ -8,6 +8,7 @@ function paint(path: string, rows: string[], index: number) {
   const painter = createPainter(
     rows.map((row) => ({ sign: row[0], text: row.slice(1) })),
     path,
+    true,
   );
   for (let steps = 1; ; steps++) {
     const spans = painter(index);
@@ -56,6 +57,15 @@ describe('colour', () => {
   it('is not misled by an opener inside a string, a comment or a pattern', () => {
     const rows = [" glob('src/*');", ' // a ` tick', ' x = /`/;', ...filler(60)];
     expect(colours(paint('a.ts', rows, 60))).toContain('code-keyword');
+  });
+
+  it.each([
+    ['a.py', '  if asked."""', 'code-string'],
+    ['a.java', ' * if asked. */', 'code-comment'],
+  ])('sees that a hunk of %s begins inside a comment', (path, end, colour) => {
+    const rows = [' return it', ` ${end}`, '+return 1'];
+    expect(colours(paint(path, rows, 0))).toEqual([colour]);
+    expect(colours(paint(path, rows, 2))).toContain('code-keyword');
   });
 
   it('keeps the two sides apart', () => {
