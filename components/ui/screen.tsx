@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroller } from './form-scroller';
-import { useIsSheetOpen } from './sheet';
+import { useIsSheetOpen } from './use-sheet-presence';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 

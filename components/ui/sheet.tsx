@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,23 +5,19 @@ import { Animated, Modal, PanResponder, Platform, Pressable, useWindowDimensions
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 import { FormScroller } from './form-scroller';
 import { IconButton } from './icon-button';
 import { IsWindowShown } from './input';
 import { Text } from './text';
 import { ToastOutlet } from './toast';
+import { useSheetPresence } from './use-sheet-presence';
 
 const RISE = 48;
 const DISMISS_DRAG = 80;
 const MARGIN = 12;
 /** With less than this above the keyboard, as on a phone held sideways, the title gives way to the text box. */
 const LEAST_HEIGHT_FOR_TITLE = 240;
-
-const useSheetCount = create(() => 0);
-
-export const useIsSheetOpen = (): boolean => useSheetCount((count) => count > 0);
 
 interface Props {
   title: string;
@@ -55,26 +50,13 @@ function useSlide(onClose: () => void) {
   return { offset, dragHandlers: drag.panHandlers };
 }
 
-/** A sheet covers every screen, so it steps aside for one that a link or a notification opens over its own. */
-function useIsPresented(): boolean {
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    useSheetCount.setState((count) => count + 1);
-    return () => useSheetCount.setState((count) => count - 1);
-  }, [isFocused]);
-  return isFocused;
-}
-
-/** A panel over the screen. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer, layout = 'form' }: Props) {
+function Panel({ title, onClose, children, footer, layout = 'form' }: Props) {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { offset, dragHandlers } = useSlide(onClose);
   const [isShown, setShown] = useState(false);
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const hasTitle = useWindowDimensions().height - keyboardHeight >= LEAST_HEIGHT_FOR_TITLE || !keyboardHeight;
-  if (!useIsPresented()) return null;
 
   const flexGrow = layout === 'list' ? 1 : 0;
   const paddingBottom = Math.max(bottom, MARGIN);
@@ -136,4 +118,9 @@ export function Sheet({ title, onClose, children, footer, layout = 'form' }: Pro
       <ToastOutlet />
     </Modal>
   );
+}
+
+/** A panel over the screen. It is open for as long as it is mounted. */
+export function Sheet(props: Props) {
+  return useSheetPresence() ? <Panel {...props} /> : null;
 }
