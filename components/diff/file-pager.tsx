@@ -3,14 +3,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useMemo, useState } from 'react';
+import { useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import type { FileDiff } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import { useViewed } from '@/lib/storage/viewed';
+import { DraftingContext } from './drafting';
 import { FilePicker } from './file-picker';
+import { usePagerRoom } from './use-pager-room';
 
 interface Props {
   pull: PullRequest;
@@ -25,10 +27,19 @@ interface Props {
 export function FilePager({ pull, file, files, allFiles, onChoose }: Props) {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
+  const { drafts } = useContext(DraftingContext);
+  const fits = usePagerRoom(files.length);
   const marks = useViewed(pull);
   const byPath = useMemo(() => new Map(allFiles.map((whole) => [whole.path, whole])), [allFiles]);
   const wholeOf = (shown: FileDiff) => byPath.get(shown.path) ?? shown;
   const isViewed = marks.isViewed(wholeOf(file));
+  const viewed = {
+    role: 'checkbox',
+    'aria-checked': isViewed,
+    label: t('diff.viewed'),
+    icon: isViewed ? SquareCheck : Square,
+    onPress: () => marks.setViewed(wholeOf(file), !isViewed),
+  } as const;
 
   const index = files.indexOf(file);
   const place = { position: index + 1, total: files.length };
@@ -36,15 +47,11 @@ export function FilePager({ pull, file, files, allFiles, onChoose }: Props) {
     ({ color: 'accent', disabled: !other, onPress: () => other && onChoose(other.path) }) as const;
   return (
     <>
-      <Chip
-        role="checkbox"
-        aria-checked={isViewed}
-        placement="shrink"
-        label={t('diff.viewed')}
-        icon={isViewed ? SquareCheck : Square}
-        isActive={isViewed}
-        onPress={() => marks.setViewed(wholeOf(file), !isViewed)}
-      />
+      {fits('', drafts.length > 0 ? 44 : 0) ? (
+        <Chip {...viewed} placement="shrink" isActive={isViewed} />
+      ) : (
+        <IconButton {...viewed} color={isViewed ? 'accent' : 'ink'} />
+      )}
       <IconButton icon={ChevronLeft} label={t('diff.pager.previous')} {...stepTo(files[index - 1])} />
       <Chip
         label={t('diff.pager.choose', place)}

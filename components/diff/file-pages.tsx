@@ -139,7 +139,7 @@ export function FilePages({ pull, allFiles, target }: Props) {
             onChoose={(path) => setPlace({ path })}
           />
         )}
-        <UnsentComments pull={pull} onShow={jumpTo} />
+        <UnsentComments pull={pull} fileCount={files.length} onShow={jumpTo} />
         {hasOneBar && header}
       </View>
     </>

@@ -34,9 +34,10 @@ const FileRow = memo(function FileRow({ file, comments, isCurrent, isViewed, onC
   const { additions, deletions } = file;
   const { folder, name } = splitPath(file.path);
   const spoken = [
-    file.path,
-    t(`diff.status.${file.status}`),
-    t('diff.picker.counts', { additions, deletions }),
+    name,
+    folder,
+    file.status !== 'modified' && t(`diff.status.${file.status}`),
+    additions + deletions > 0 && `+${additions} -${deletions}`,
     comments > 0 && t('diff.picker.comments', { count: comments }),
     isViewed && t('diff.viewed'),
   ];
@@ -57,6 +58,10 @@ const FileRow = memo(function FileRow({ file, comments, isCurrent, isViewed, onC
           </Text>
         ) : null}
       </View>
+      <View className="items-end gap-0.5">
+        <StatusTag status={file.status} />
+        {additions + deletions > 0 && <LineCounts additions={additions} deletions={deletions} />}
+      </View>
       {comments > 0 && (
         <View className="flex-row items-center gap-1">
           <Icon icon={MessageSquare} color="accent" size={16} />
@@ -65,10 +70,6 @@ const FileRow = memo(function FileRow({ file, comments, isCurrent, isViewed, onC
           </Text>
         </View>
       )}
-      <View className="items-end gap-0.5">
-        <StatusTag status={file.status} />
-        {additions + deletions > 0 && <LineCounts additions={additions} deletions={deletions} />}
-      </View>
       <View className="w-5">{isViewed && <Icon icon={Check} color="success" />}</View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { TONES } from '@/components/ui/tag';
@@ -12,13 +12,18 @@ import type { PullRequest } from '@/lib/model/pull';
 import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 import { DraftCard } from './draft-card';
 import { DraftingContext } from './drafting';
+import { usePagerRoom } from './use-pager-room';
 
-const LEAST_WIDTH_FOR_WORDS = 385;
+interface Props {
+  pull: PullRequest;
+  fileCount: number;
+  onShow(range: LineRange): void;
+}
 
 /** Counts the unsent line comments, and lists them: also those whose file has left the pull request. */
-export function UnsentComments({ pull, onShow }: { pull: PullRequest; onShow(range: LineRange): void }) {
+export function UnsentComments({ pull, fileCount, onShow }: Props) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const fits = usePagerRoom(fileCount);
   const { drafts, moving, move, edit } = useContext(DraftingContext);
   const [isOpen, setOpen] = useState(false);
   if (isOpen && drafts.length === 0) setOpen(false);
@@ -35,7 +40,7 @@ export function UnsentComments({ pull, onShow }: { pull: PullRequest; onShow(ran
   const label = t(pendingCount ? 'diff.pager.pending' : 'diff.pager.drafts', { count });
   const { box, color } =
     TONES[drafts.some(({ range }) => !range) ? 'danger' : pendingCount ? 'pending' : 'neutral'];
-  const hasWords = width / fontScale >= LEAST_WIDTH_FOR_WORDS;
+  const hasWords = fits(label, 16);
   return (
     <>
       <Touchable

@@ -32,6 +32,12 @@ function createSelection() {
       else store.setState({ lines: section.slice(Math.min(from, index), Math.max(from, index) + 1) });
     },
   };
+  function commentOnHeldLine() {
+    if (!touched) return;
+    wasHeld = true;
+    void impactAsync().catch(() => undefined);
+    actions.comment(touched);
+  }
 
   return {
     store,
@@ -49,12 +55,8 @@ function createSelection() {
     longPress: Gesture.LongPress()
       .minDuration(LONG_PRESS_MS)
       .runOnJS(true)
-      .onStart(() => {
-        if (!touched) return;
-        wasHeld = true;
-        void impactAsync().catch(() => undefined);
-        actions.comment(touched);
-      }),
+      // The worklet compiler copies the variables that a gesture's own callback reads, so it only calls out.
+      .onStart(() => commentOnHeldLine()),
   };
 }
 
