@@ -5,17 +5,21 @@ import { pullKey, type PullRef } from '@/lib/model/pull';
 import type { ThreadItem } from '@/lib/model/thread';
 import { useHost } from '@/lib/storage/hosts';
 
+type List = RefObject<FlashListRef<ThreadItem> | null>;
+
 /** Pull requests with a comment on its way. The sheet that sends it is not a child of the list. */
 const expected = new Set<string>();
 
 export const expectOwnComment = (pull: PullRef): void => void expected.add(pullKey(pull));
 
+/** The first jump goes by estimated heights. It mounts the rows around the target, so the second is exact. */
+async function reveal(list: List, index: number) {
+  await list.current?.scrollToIndex({ index });
+  await list.current?.scrollToIndex({ index, animated: true });
+}
+
 /** Scrolls to a comment that was sent from here, once the host lists it. Nothing else moves the list. */
-export function useFollowOwnComment(
-  pull: PullRef,
-  items: ThreadItem[],
-  list: RefObject<FlashListRef<ThreadItem> | null>,
-): void {
+export function useFollowOwnComment(pull: PullRef, items: ThreadItem[], list: List): void {
   const key = pullKey(pull);
   const login = useHost(pull.hostId)?.login ?? null;
   const lastSeenId = useRef<string>(undefined);
@@ -30,6 +34,6 @@ export function useFollowOwnComment(
       .pop();
     const isNew = latest !== undefined && latest.id !== lastSeenId.current;
     lastSeenId.current = latest?.id;
-    if (isNew && expected.delete(key)) void list.current?.scrollToIndex({ index: items.indexOf(latest) });
+    if (isNew && expected.delete(key)) void reveal(list, items.indexOf(latest));
   }, [items, key, list, login]);
 }

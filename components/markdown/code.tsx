@@ -14,6 +14,9 @@ import { useScope } from './scope';
 import { Sideways } from './sideways';
 import { useTaps } from './use-taps';
 
+/** iOS draws a wider text blank, so longer lines wrap here. */
+const WIDEST_TEXT = 2700;
+
 const signed = (sign: Sign, lines: string[]) => lines.map((text) => ({ sign, text }));
 
 function usePieces(key: string, text: string) {
@@ -44,7 +47,7 @@ export function Code({ node }: { node: BlockOf<'code'> }) {
   return (
     <View className="overflow-hidden rounded-tag bg-canvas">
       <Sideways>
-        <View className="px-3 py-2.5">
+        <View className="px-3 py-2.5" style={{ maxWidth: WIDEST_TEXT }}>
           {pieces.map((piece, index) => (
             <Piece key={index} text={piece} language={node.language} />
           ))}

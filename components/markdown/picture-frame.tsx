@@ -93,7 +93,7 @@ export function PictureNote({ icon, name, note, ...press }: NoteProps) {
         <Text size="detail" face="medium">
           {name}
         </Text>
-        <Text size="caption" color="accent">
+        <Text size="caption" color="accent" numberOfLines={2}>
           {note}
         </Text>
       </View>

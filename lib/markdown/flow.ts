@@ -6,8 +6,14 @@ export type ParagraphStyle = Pick<BlockOf<'paragraph'>, 'heading' | 'align' | 'i
 
 type Piece = Exclude<Inline, string>;
 
-/** A paragraph is one native text view, and is laid out whole. A longer one is drawn as several. */
+/** A paragraph is one native text view, and iOS draws a very tall one blank. A longer one becomes several. */
 const MAX_SPANS = 400;
+const MAX_LENGTH = 3000;
+const MAX_UNBROKEN_LENGTH = 4000;
+/** A line break takes up to a row's worth of characters. */
+const BREAK_LENGTH = 25;
+/** Up to a space where there is one, and never through a surrogate pair. */
+const SLICES = /.{1,1000}$|.{1,1000} |.{1,1000}/gsu;
 
 const isSpan = (piece: Piece | undefined): piece is Span => piece !== undefined && 'text' in piece;
 
@@ -29,7 +35,9 @@ function linesOf(inlines: Inline[]): Piece[][] {
       const last = line[line.length - 1];
       const followsSpace = !isSpan(last) || last.text.endsWith(' ');
       const text = followsSpace && inline.text.startsWith(' ') ? inline.text.slice(1) : inline.text;
-      if (text) line.push({ ...inline, text });
+      if (text.length > MAX_LENGTH)
+        for (const [slice] of text.matchAll(SLICES)) line.push({ ...inline, text: slice });
+      else if (text) line.push({ ...inline, text });
     }
   }
   endLine();
@@ -45,16 +53,20 @@ const isPlain = (span: Span) => span.marks.length === 0 && !span.link;
 export function flow(inlines: Inline[], { heading, align, isQuoted }: ParagraphStyle): Block[] {
   const blocks: Block[] = [];
   let spans: Span[] = [];
+  let length = 0;
   let breaks = '';
 
   function endParagraph(into: Block[]) {
     if (spans.length > 0) into.push(block('paragraph', { spans, heading, align, isQuoted }));
     spans = [];
+    length = 0;
   }
   function append(span: Span, into: Block[]) {
+    if (spans.length >= MAX_SPANS || length >= MAX_UNBROKEN_LENGTH) endParagraph(into);
     const last = spans[spans.length - 1];
     if (last && isPlain(last) && isPlain(span)) last.text += span.text;
-    else if (spans.push(span) >= MAX_SPANS) endParagraph(into);
+    else spans.push(span);
+    length += span.text.length;
   }
 
   for (const line of linesOf(inlines)) {
@@ -63,6 +75,8 @@ export function flow(inlines: Inline[], { heading, align, isQuoted }: ParagraphS
       continue;
     }
     if (line.every(isSpan)) {
+      length += breaks.length * BREAK_LENGTH;
+      if (length >= MAX_LENGTH) endParagraph(blocks);
       if (spans.length > 0) append({ text: breaks, marks: [] }, blocks);
       for (const span of line) append(span, blocks);
     } else {

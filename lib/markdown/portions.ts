@@ -5,8 +5,9 @@ const PORTION_WEIGHT = 400;
 const CHARACTERS_PER_VIEW = 100;
 
 const LONGEST_LINE = 2000;
-const PIECE_LINES = 200;
-const PIECE_CHARACTERS = 12_000;
+const PIECE_LINES = 100;
+const PIECE_CHARACTERS = 4000;
+const PIECES_AT_ONCE = 2;
 
 function weightOf(node: Block): number {
   switch (node.type) {
@@ -14,7 +15,7 @@ function weightOf(node: Block): number {
       return node.spans.reduce((sum, { text }) => sum + 0.25 + text.length / CHARACTERS_PER_VIEW, 0.75);
     case 'code':
     case 'patch':
-      return 3 + Math.min(node.text.length, PIECE_CHARACTERS) / CHARACTERS_PER_VIEW;
+      return 3 + Math.min(node.text.length, PIECES_AT_ONCE * PIECE_CHARACTERS) / CHARACTERS_PER_VIEW;
     case 'suggestion':
       return 3 + node.lines.length;
     default:
@@ -59,7 +60,7 @@ export function piecesShown(text: string, taps: number): { pieces: string[]; has
     isClipped ||= clips;
     for (const row of clips ? [`${whole[0]}…`] : whole) {
       if (rows.length >= PIECE_LINES || length >= PIECE_CHARACTERS) {
-        if (pieces.push(rows.join('\n')) >= 2 ** taps) return { pieces, hasMore: true };
+        if (pieces.push(rows.join('\n')) >= PIECES_AT_ONCE * 2 ** taps) return { pieces, hasMore: true };
         rows = [];
         length = 0;
       }

@@ -19,7 +19,10 @@ const MAY_HOLD_REFERENCE = /[@#]|www\.|[a-f\d]{40}/;
 
 function spanOf(match: RegExpMatchArray, marks: Mark[], site: Site): Span {
   const [, , text = '', name, owner, repo, number, sha, mailbox] = match;
-  if (name) return { text, marks: [...marks, 'mention'], link: mentionLink(site, name) };
+  if (name) {
+    const link = mentionLink(site, name);
+    return { text, marks: link ? [...marks, 'mention'] : marks, link };
+  }
   if (sha) return { text: sha.slice(0, SHORT_SHA), marks: [...marks, 'code'], link: commitLink(site, sha) };
   if (!number) return { text, marks, link: linkTo(site, mailbox ? `mailto:${text}` : `https://${text}`) };
   const reference = { owner: owner ?? site.owner, repo: repo ?? site.repo, number: Number(number) };

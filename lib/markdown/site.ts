@@ -1,4 +1,5 @@
 import type { Host, HostKind } from '../model/host';
+import { isSameLogin } from '../model/person';
 import type { Link, Reference } from './tree';
 
 /** The pull request that a text was written on. Its relative addresses and references start from there. */
@@ -58,10 +59,10 @@ export const referenceLink = (site: Site, reference: Reference): Link => ({
 
 export const commitLink = (site: Site, sha: string): Link => ({ url: `${repoUrl(site)}/commit/${sha}` });
 
-/** `name` is a login, or `organisation/team`. */
-export function mentionLink({ kind, baseUrl }: Site, name: string): Link {
-  const [owner, team] = name.split('/');
-  return {
-    url: team ? `${baseUrl}/${LAYOUTS[kind].teamsPath}/${owner}/teams/${team}` : `${baseUrl}/${owner}`,
-  };
+/** `name` is a login or one of the owner's teams. Any other with a slash is a package, as in `@types/node`. */
+export function mentionLink({ kind, baseUrl, owner }: Site, name: string): Link | undefined {
+  const [login = '', team] = name.split('/');
+  if (!team) return { url: `${baseUrl}/${login}` };
+  if (!isSameLogin(login, owner)) return undefined;
+  return { url: `${baseUrl}/${LAYOUTS[kind].teamsPath}/${login}/teams/${team}` };
 }

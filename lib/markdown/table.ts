@@ -12,7 +12,7 @@ type PlacedCell = Pick<TableCell, 'content' | 'isHeader'> & { from: number; to: 
 /** All in characters. Longer text wraps inside its cell. */
 const WIDEST_CONTENT = 32;
 const PADDING = 3;
-const PICTURE_WIDTH = 16;
+const PICTURE_WIDTH = 19;
 const INDENT = 3;
 
 const MAX_COLUMN_SPAN = 20;

@@ -6,9 +6,7 @@ const tagsOf = (env: Env | undefined) => env?.tags as Set<string>;
 
 function createParser() {
   // Hosts have no inline footnotes, and a pattern such as `^[a-z]` in prose would be taken for one.
-  const parser = new MarkdownIt({ html: true, breaks: true, linkify: true })
-    .use(footnote)
-    .disable('footnote_inline');
+  const parser = new MarkdownIt({ html: true, breaks: true }).use(footnote).disable('footnote_inline');
   // Guessing would take `main.rs` for a website and `lodash@4.17.21` for a mailbox.
   parser.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
 
@@ -33,5 +31,7 @@ let parser: ReturnType<typeof createParser> | undefined;
  */
 export function toHtml(source: string): string {
   parser ??= createParser();
+  // The address finder compiles large Unicode patterns on first use, which a text with no address can skip.
+  parser.set({ linkify: source.includes('://') });
   return parser.render(source, { tags: tagsIn(source) });
 }

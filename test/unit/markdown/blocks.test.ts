@@ -36,6 +36,10 @@ test('a fence keeps its language, spaces and tags', () => {
   ]);
 });
 
+test('a diff fence is a patch', () => {
+  expect(parse('```diff\n-a\n+b\n```').children).toMatchObject([{ type: 'patch', text: '-a\n+b' }]);
+});
+
 test.each([
   ['a\n  b\n', ['a', '  b']],
   ['\n', ['']],

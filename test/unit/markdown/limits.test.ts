@@ -28,6 +28,17 @@ describe('limits', () => {
     expect(countShown(children, 3)).toBe(1000);
   });
 
+  test.each(['log line\n', 'word ', '😀'])(
+    'a paragraph of thousands of %j is split, and stays whole',
+    (piece) => {
+      const body = parse(piece.repeat(9000));
+      const parts = textIn(body).split('|');
+      expect(Math.max(...parts.map(({ length }) => length))).toBeLessThan(6000);
+      expect(parts.join('').replace(/\s/g, '')).toBe(piece.replace(/\s/g, '').repeat(9000));
+      for (const part of parts) expect(part.startsWith(piece.trim())).toBe(true);
+    },
+  );
+
   test('an overlong line is cut at 2,000 characters until a tap', () => {
     const line = `${'x'.repeat(1999)}😀${'y'.repeat(500)}`;
     expect(piecesShown(`${line}\nnext`, 0)).toEqual({
@@ -115,18 +126,14 @@ describe('any text', () => {
     ' ',
     '\n',
     '- a\n',
-  ])('of %j repeated up to the size limit does not stall', { timeout: 30_000 }, (piece) => {
+  ])('of %j repeated up to the size limit does not stall', (piece) => {
     for (const start of ['a ', '<table>']) {
       expect(parse(start + piece.repeat((250 * KB) / piece.length)).limit).not.toBe('size');
     }
   });
 
-  test(
-    'that is a table of thousands of short rows under a wide head does not stall',
-    { timeout: 30_000 },
-    () => {
-      const body = parse(`${'a|'.repeat(5000)}\n${'-|'.repeat(5000)}\n${'b|\n'.repeat(20_000)}`);
-      expect(find(body, 'cell').length).toBeLessThan(200_000);
-    },
-  );
+  test('that is a table of thousands of short rows under a wide head does not stall', () => {
+    const body = parse(`${'a|'.repeat(5000)}\n${'-|'.repeat(5000)}\n${'b|\n'.repeat(20_000)}`);
+    expect(find(body, 'cell').length).toBeLessThan(200_000);
+  });
 });

@@ -68,7 +68,7 @@ describe('links', () => {
   test.each([
     '`@wren #12`',
     'C#12 and #123abc',
-    '@&#8203;wren',
+    '@&#8203;wren and @types/node',
     'README.md and main.rs',
     'lodash@4.17.21, actions/checkout@v4, icon@2x.png and git@a.test:o/r.git',
   ])('finds none in %s', (source) => expect(linksIn(parse(source))).toEqual([]));
