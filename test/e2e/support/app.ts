@@ -48,9 +48,13 @@ export class App {
   /** Airplane mode. The app itself still loads, as it would from a phone's disk. */
   async setOffline(isOffline: boolean): Promise<void> {
     const context = this.page.context();
-    const ownFiles = `${this.url}/**`;
-    if (isOffline)
-      await context.route(ownFiles, async (route) => route.fulfill({ response: await route.fetch() }));
+    if (isOffline) {
+      await context.route(`${this.url}/**`, async (route) =>
+        route.fulfill({ response: await route.fetch() }),
+      );
+      // Chromium takes a page served this way for a public one, which must ask before it calls loopback.
+      await context.grantPermissions(['local-network-access']);
+    }
     await context.setOffline(isOffline);
   }
 

@@ -1,6 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 const HOLD_MS = 700;
+const DRAG_STEPS = 8;
+const SLOW_PIXELS_PER_SECOND = 30;
 
 async function fingerOn(target: Locator) {
   await target.tap({ trial: true });
@@ -29,12 +31,20 @@ export async function longPress(target: Locator): Promise<void> {
 /** Drags a finger from the target's middle, without a fling. Positive distances scroll down and right. */
 export async function scrollByTouch(target: Locator, { x = 0, y = 0 }): Promise<void> {
   const { session, point } = await fingerOn(target);
-  await session.send('Input.synthesizeScrollGesture', {
-    ...point,
-    xDistance: -x,
-    yDistance: -y,
-    speed: 2000,
-    gestureSourceType: 'touch',
-  });
+  const now = Date.now() / 1000;
+  // Stamped as a slow drag, whatever the real pace, so that the content stops with the finger.
+  const seconds = Math.hypot(x, y) / SLOW_PIXELS_PER_SECOND;
+  for (let step = 0; step <= DRAG_STEPS; step++) {
+    const part = step / DRAG_STEPS;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: point.x - x * part, y: point.y - y * part }],
+      timestamp: now - seconds * (1 - part),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: now });
+  await target
+    .page()
+    .evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
   await session.detach();
 }
