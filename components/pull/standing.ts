@@ -31,6 +31,9 @@ export function describeStanding(reviews: Reviews, blockers: MergeBlocker[]): St
   if (lines.length === 0) lines.push({ text: t('merge.noVerdict'), state: 'none' });
   return [
     ...lines,
-    ...blockers.map((blocker): StandingLine => ({ text: describeBlocker(blocker), state: 'failure' })),
+    ...blockers.map((blocker): StandingLine => ({
+      text: describeBlocker(blocker),
+      state: blocker.kind === 'behind' && !blocker.isCertain ? 'pending' : 'failure',
+    })),
   ];
 }

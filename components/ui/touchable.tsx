@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, View, type PressableProps } from 'react-native';
 import { showToast } from './toast';
 
 export interface TouchableProps extends Omit<PressableProps, 'children'> {
@@ -31,21 +31,22 @@ export function Touchable({
     );
   }
   return (
-    <Pressable
-      key="disabled"
-      accessible={false}
-      tabIndex={-1}
-      className={placement}
-      onPress={() => showToast(disabledReason)}
-    >
+    <View className={placement}>
       <Pressable
         role="button"
         aria-label={label}
         accessibilityHint={disabledReason}
-        className={`pointer-events-none grow opacity-40 ${className}`}
+        className={`grow opacity-40 ${className}`}
         {...props}
         disabled
       />
-    </Pressable>
+      <Pressable
+        accessible={false}
+        importantForAccessibility="no"
+        tabIndex={-1}
+        className="absolute inset-0"
+        onPress={() => showToast(disabledReason)}
+      />
+    </View>
   );
 }

@@ -27,7 +27,9 @@ export interface MergeChoice {
 }
 
 export type MergeBlocker =
-  | { kind: 'draft' | 'conflict' | 'noPermission' | 'behind' | 'protected' }
+  | { kind: 'draft' | 'conflict' | 'noPermission' | 'protected' }
+  /** `isCertain` is false where the repository allows it, or does not tell. */
+  | { kind: 'behind'; isCertain: boolean }
   | { kind: 'approvals'; count: number }
   | { kind: 'checks'; names: string[] };
 
@@ -51,8 +53,9 @@ export function mergeBlockersOf(pull: PullRequest, rules?: MergeRules, reviews?:
   const missing = rules.requiredApprovals - approvals.length;
   if (rules.unmetChecks.length > 0) blockers.push({ kind: 'checks', names: rules.unmetChecks });
   if (missing > 0) blockers.push({ kind: 'approvals', count: missing });
-  if (rules.behind === 'blocking') blockers.push({ kind: 'behind' });
+  if (rules.behind === 'blocking') blockers.push({ kind: 'behind', isCertain: true });
   if (rules.isBlocked && blockers.length === 0) blockers.push({ kind: 'protected' });
+  if (rules.behind === 'yes') blockers.push({ kind: 'behind', isCertain: false });
   if (!rules.mayMerge) blockers.push({ kind: 'noPermission' });
   return blockers;
 }

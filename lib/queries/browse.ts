@@ -18,7 +18,10 @@ export function useBrowsableHosts(): Host[] {
   const saved = useHosts();
   return [
     ...saved,
-    ...[GITHUB, CODEBERG].filter((guest) => saved.every(({ baseUrl }) => baseUrl !== guest.baseUrl)),
+    ...[GITHUB, CODEBERG]
+      .filter((guest) => saved.every(({ baseUrl }) => baseUrl !== guest.baseUrl))
+      // A company's own server is often saved as "GitHub" too.
+      .map((guest) => ({ ...guest, displayName: new URL(guest.baseUrl).host })),
   ];
 }
 

@@ -1,7 +1,7 @@
 import type { MergeChoice } from '../model/merge';
 import { isSameLogin } from '../model/person';
 import type { PullRequest } from '../model/pull';
-import type { NewReview, Review, Reviews } from '../model/review';
+import { isApproved, type NewReview, type Review, type Reviews } from '../model/review';
 import { clearSentDraft } from '../storage/drafts';
 import { hostById } from '../storage/hosts';
 import { updateRows } from './involved';
@@ -41,10 +41,15 @@ export function useSendReview(pull: PullRequest, onSent: (review: NewReview) => 
     name: 'review',
     evidence: reviewsRead(pull),
     send: (client, review: NewReview, { unsent }) => client.review(pull, review, unsent),
-    traces: ({ items }, { verdict }, login) =>
-      items
-        .filter(({ author, state }) => isSameLogin(author.login, login) && state === verdict)
-        .map(({ id }) => id),
+    traces(reviews, { verdict, body, comments }, login) {
+      // One bare approval looks like the next, and an earlier one does not answer a new request.
+      const isBare = verdict === 'approved' && !body && comments.length === 0;
+      if (isBare && !isApproved(pull, reviews, login)) return [];
+      return reviews.items
+        .filter(({ author }) => isSameLogin(author.login, login))
+        .filter(({ state }) => state === verdict)
+        .map(({ id }) => id);
+    },
     onSent(review) {
       clearSentDraft(pull, 'comment', review.body);
       showReview(runtime, pull, review);

@@ -15,6 +15,15 @@ export interface ShownPull {
   showNewCommits: (() => void) | null;
 }
 
+const headOf = ({ headSha, baseSha, mergeBaseSha, additions, deletions, changedFiles }: PullRequest) => ({
+  headSha,
+  baseSha,
+  mergeBaseSha,
+  additions,
+  deletions,
+  changedFiles,
+});
+
 /** A pull request held at the head that the user was shown. A newer head waits for `showNewCommits`. */
 export function useShownPull(ref: PullRef) {
   const [openedAt] = useState(Date.now);
@@ -32,7 +41,7 @@ export function useShownPull(ref: PullRef) {
 
   const hasNewCommits = latest !== undefined && held !== undefined && held.headSha !== latest.headSha;
   const pull = useMemo(
-    () => (hasNewCommits ? { ...held, state: latest.state, draft: latest.draft } : latest),
+    () => (hasNewCommits ? { ...latest, ...headOf(held) } : latest),
     [hasNewCommits, held, latest],
   );
   return { query, pull, showNewCommits: hasNewCommits ? () => setHeld(latest) : null };

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import * as z from 'zod';
 import { pullKey, type PullRef } from '../model/pull';
 import { createCollection } from './collection';
+import { unanswered } from './unanswered';
 
 const drafts = createCollection('drafts', z.string());
 
@@ -13,7 +14,12 @@ const idOf = (pull: PullRef, composer: Composer) => `${pullKey(pull)}/${composer
 export const readDraft = (pull: PullRef, composer: Composer): string =>
   drafts.get(idOf(pull, composer)) ?? '';
 
-const saveDraft = (id: string, text: string) => void (text ? drafts.set(id, text) : drafts.remove(id));
+function saveDraft(id: string, text: string) {
+  if (text) return void drafts.set(id, text);
+  void drafts.remove(id);
+  // The same words typed again later are a new comment, and no retry of this one.
+  if (unanswered.get(id)) void unanswered.remove(id);
+}
 
 /** Takes sent text out of its draft. What was typed while it was on its way stays. */
 export function clearSentDraft(pull: PullRef, composer: Composer, sent: string): void {

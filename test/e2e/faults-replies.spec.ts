@@ -18,7 +18,9 @@ for (const kind of ['github', 'gitea'] as const) {
     const pull = host.pull({ title: 'Sound row' });
     pull.review(null, 'approved', 'From a deleted account');
     pull.comment('tern', 'Still here');
+    pull.lineComment(null, { path: 'src/retry.ts', line: 4, body: 'On a line' });
     pull.check('packaging');
+    pull.status('coverage');
     host.fail(
       { kind: 'rewrite', edit: addBadRows },
       { match: /search|timeline|reviews|comments|check-runs|status|files/ },

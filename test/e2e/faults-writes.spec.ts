@@ -60,6 +60,27 @@ test('fault 4: a write that never arrived is sent again, although its words were
   expect(pull.comments).toHaveLength(2);
 });
 
+test('fault 4: a write made anew is not taken for the retry of a lost one', async ({ app, page, github }) => {
+  const pull = github.pull({});
+  github.fail({ kind: 'dropAfterWrite' }, { match: WRITE, times: 2 });
+  await app.openPull(github, pull);
+  await action(page, 'Approve').tap();
+  await button(sheet(page), 'Dismiss').tap();
+  await expect(actionBar(page)).toContainText('Approved');
+  await textbox(page, 'Add a comment').fill('/retest');
+  await button(page, 'Send').tap();
+  await expect(page.getByRole('article').filter({ hasText: '/retest' })).toBeVisible();
+  await textbox(page, 'Add a comment').clear();
+
+  pull.request(github.login);
+  await refreshPull(page);
+  await action(page, 'Approve').tap();
+  await expect.poll(() => pull.reviews).toHaveLength(2);
+  await textbox(page, 'Add a comment').fill('/retest');
+  await button(page, 'Send').tap();
+  await expect.poll(() => pull.comments).toHaveLength(2);
+});
+
 test('fault 4: a double tap sends once', async ({ app, page, github }) => {
   const pull = github.pull({});
   await app.openPull(github, pull);

@@ -67,7 +67,11 @@ test('a blocked merge names each known reason, and a rule only when none is know
       { ...rules, requiredApprovals: 3, unmetChecks: ['lint'], behind: 'blocking' },
       reviews,
     ),
-  ).toEqual([{ kind: 'checks', names: ['lint'] }, { kind: 'approvals', count: 2 }, { kind: 'behind' }]);
+  ).toEqual([
+    { kind: 'checks', names: ['lint'] },
+    { kind: 'approvals', count: 2 },
+    { kind: 'behind', isCertain: true },
+  ]);
 });
 
 test.each([
