@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
-import { i18n } from '@/lib/i18n/i18n';
 import { LANGUAGES } from '@/lib/i18n/languages';
+import { setLanguage } from '@/lib/i18n/set-language';
 import { languageSetting } from '@/lib/storage/settings';
 
 /** Applies the chosen language, or the first of the phone's languages that the app speaks. */
@@ -11,7 +11,5 @@ export function useLanguage(): void {
     LANGUAGES.filter((code) => code === languageCode),
   );
   const language = chosen === 'system' ? preferred : chosen;
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-  }, [language]);
+  useLayoutEffect(() => setLanguage(language), [language]);
 }

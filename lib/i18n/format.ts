@@ -13,7 +13,7 @@ export function formatAge(time: string): string {
   const minutes = (Date.now() - Date.parse(time)) / 60_000;
   const unit = AGE_UNITS.find(([, size]) => minutes >= size);
   return unit
-    ? i18n.t(`common.age.${unit[0]}`, { amount: Math.floor(minutes / unit[1]) })
+    ? i18n.t(`common.age.${unit[0]}`, { count: Math.floor(minutes / unit[1]) })
     : i18n.t('common.age.now');
 }
 

@@ -14,11 +14,13 @@ export const common = {
   you: 'You',
   age: {
     now: 'now',
-    minutes: '{{amount}}m',
-    hours: '{{amount}}h',
-    days: '{{amount}}d',
-    months: '{{amount}}mo',
-    years: '{{amount}}y',
+    minutes: '{{count}}m',
+    hours: '{{count}}h',
+    days: '{{count}}d',
+    months_one: '{{count}}mo',
+    months_other: '{{count}}mo',
+    years_one: '{{count}}y',
+    years_other: '{{count}}y',
   },
   ci: {
     success: 'Checks passed',

@@ -1,0 +1,52 @@
+import type { Catalog } from '../catalog';
+
+export const common: Catalog<'de'>['common'] = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  dismiss: 'Ausblenden',
+  save: 'Speichern',
+  retry: 'Wiederholen',
+  refresh: 'Aktualisieren',
+  test: 'Testen',
+  loading: 'Wird geladen',
+  offline: 'Offline',
+  openInBrowser: 'Im Browser öffnen',
+  editHost: 'Host bearbeiten',
+  clearSearch: 'Suche leeren',
+  you: 'Du',
+  age: {
+    now: 'jetzt',
+    minutes: '{{count}} Min.',
+    hours: '{{count}} Std.',
+    days: '{{count}} Tg.',
+    months_one: '{{count}} Mon.',
+    months_other: '{{count}} Mon.',
+    years_one: '{{count}} Jahr',
+    years_other: '{{count}} Jahre',
+  },
+  ci: {
+    success: 'Checks bestanden',
+    failure: 'Checks fehlgeschlagen',
+    pending: 'Checks laufen',
+    none: 'Keine Checks',
+    unknown: 'Checks nicht geladen',
+  },
+  verdict: {
+    approved: 'Genehmigt',
+    changes_requested: 'Änderungen nötig',
+    commented: 'Kommentiert',
+    dismissed: 'Verworfen',
+  },
+  storage: {
+    unreadable: 'Gespeicherte Daten sind nicht lesbar',
+    unreadableDetail:
+      'Nichts wurde geändert oder gelöscht. Entsperre das Gerät oder gib Speicher frei und versuche es erneut.',
+    refused: 'Das Gerät hat die Änderung nicht gespeichert',
+    refusedDetail: 'Entsperre es oder gib Speicher frei und versuche es erneut.',
+    full: 'Der Speicher ist voll. Deine letzten Änderungen bleiben nur erhalten, bis die App beendet wird.',
+  },
+  crashed: 'Diese Ansicht lässt sich nicht anzeigen',
+  crashedDetail: 'Deine Hosts und Entwürfe bleiben erhalten.',
+  noSuchScreen: 'Unter dieser Adresse gibt es nichts',
+  toInbox: 'Zur Inbox',
+};

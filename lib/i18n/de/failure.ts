@@ -1,0 +1,36 @@
+import type { Catalog } from '../catalog';
+
+export const failure: Catalog<'de'>['failure'] = {
+  unreachable: 'Der Server antwortet nicht. Prüfe Netzwerk oder VPN und die Adresse.',
+  offlineSince: 'Offline · Stand {{time}}',
+  hostUnreachable: '{{host}} antwortet nicht.',
+  certificate: 'Zertifikat wird nicht vertraut',
+  certificateDetail:
+    'Installiere das Zertifikat der ausstellenden CA auf diesem Gerät. iOS: Datei öffnen, Profil installieren und unter Einstellungen › Allgemein › Info › Zertifikats-Vertrauenseinstellungen aktivieren. Android: Einstellungen › Sicherheit › Verschlüsselung und Anmeldedaten › Zertifikat installieren.',
+  unauthorized: 'Token abgelehnt',
+  unauthorizedDetail: 'Der Server antwortet mit 401. Das Token ist falsch, abgelaufen oder widerrufen.',
+  tokenLost: 'Token fehlt',
+  tokenLostDetail: 'Das Token ist nicht mehr im Schlüsselbund dieses Geräts. Gib es erneut ein.',
+  rateLimited: 'Rate-Limit erreicht',
+  rateLimitedDetail: 'Wieder frei ab {{time}}.',
+  missingScope: 'Dem Token fehlt ein Scope',
+  missingScopeDetail: 'Erstelle ein Token, das auch {{scopes}} hat.',
+  missingScopeUnnamed: 'Es hat keine Berechtigung für dieses Repository oder diese Aktion.',
+  singleSignOn: 'Single Sign-on nötig',
+  singleSignOnDetail: 'Die Organisation verlangt, dass du dieses Token auf der Website autorisierst.',
+  authorise: 'Autorisieren',
+  notFound: 'Nicht gefunden',
+  notFoundDetail: 'Prüfe den Namen. Ein privates Repository braucht ein Token mit Lesezugriff.',
+  refused: 'Vom Server abgelehnt',
+  serverError: 'Fehler auf dem Server',
+  status: 'Er antwortet mit {{status}}, ohne einen Grund zu nennen.',
+  headMoved: 'Neue Commits wurden gepusht',
+  headMovedDetail: 'Sieh dir die neuen Commits an und versuche es dann erneut.',
+  tooLarge: 'Zu groß zum Anzeigen',
+  tooLargeDetail: 'Pullfinch liest bis zu {{megabytes}} MB.',
+  badReply: 'Unlesbare Antwort',
+  badReplyDetail:
+    'Der Server hat etwas Unerwartetes gesendet. Vielleicht ist eine Anmeldeseite oder ein Proxy dazwischen.',
+  cancelled: 'Unterbrochen',
+  cancelledDetail: 'Der Host wurde währenddessen geändert.',
+};

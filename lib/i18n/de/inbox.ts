@@ -1,0 +1,52 @@
+import type { Catalog } from '../catalog';
+
+export const inbox: Catalog<'de'>['inbox'] = {
+  title: 'Inbox',
+  search: 'Suchen',
+  searchHint: 'Titel, Repository, Nummer, Autor',
+  queues: 'Listen',
+  queue: {
+    review: 'Review',
+    mine: 'Meine',
+    open: 'Offen',
+  },
+  hostFilter: 'Nach Host filtern',
+  allHosts: 'Alle Hosts',
+  loadMore: 'Mehr laden',
+  reviewRequested: 'Review angefragt',
+  myVerdict: {
+    approved: 'Von dir genehmigt',
+    changes_requested: 'Du willst Änderungen',
+    commented: 'Von dir kommentiert',
+  },
+  empty: {
+    nothing: 'Alles erledigt',
+    review: 'Hier erscheinen Pull Requests, die auf dein Review warten.',
+    mine: 'Hier erscheinen deine eigenen offenen Pull Requests.',
+    open: 'Beobachte ein Repository auf seiner Website oder folge einem öffentlichen unter „Stöbern“.',
+    noToken: 'Für diese Liste brauchst du ein Token',
+    noTokenDetail: 'Ohne Token kannst du nur lesen, und der Host weiß nicht, wer du bist.',
+    addToken: 'Token hinzufügen',
+    failed: 'Diese Liste konnte nicht geladen werden',
+    failedDetail: 'Vielleicht warten Pull Requests auf dich. Der Hinweis oben nennt den Fehler.',
+    noMatch: 'Keine Treffer',
+    noMatchDetail: 'Versuche andere Wörter oder eine andere Liste.',
+  },
+  gap: {
+    title: 'Einige Pull Requests von {{host}} fehlen',
+    incomplete: 'Die Suche des Servers hat zu lange gedauert. Aktualisiere die Liste.',
+    capped: 'Die Suche des Servers liefert nur die ersten 1.000.',
+    sso: 'Eine Organisation verlangt, dass dieses Token für Single Sign-on autorisiert wird.',
+  },
+  welcome: {
+    title: 'Alle Pull Requests.\nEine Inbox.',
+    detail: 'Pullfinch vereint GitHub, Gitea, Forgejo und Codeberg auf deinem Handy.',
+    review: 'Reviewen und mergen',
+    reviewDetail: 'Ganze Diffs, Kommentare und Freigaben.',
+    logs: 'Sehen, woran die CI scheitert',
+    logsDetail: 'Logs öffnen sich direkt beim Fehler.',
+    privacy: 'Kein Konto, kein Tracking',
+    privacyDetail: 'Tokens bleiben im Schlüsselbund dieses Geräts.',
+    browse: 'Öffentliche Repos ansehen',
+  },
+};

@@ -1,0 +1,47 @@
+import type { Catalog } from '../catalog';
+
+export const checks: Catalog<'es'>['checks'] = {
+  failed_one: '{{count}} check falló',
+  failed_many: '{{count}} de checks fallaron',
+  failed_other: '{{count}} checks fallaron',
+  running_one: '{{count}} check en curso',
+  running_many: '{{count}} de checks en curso',
+  running_other: '{{count}} checks en curso',
+  passed: 'Todos los checks pasaron',
+  tally: {
+    running: 'En curso: {{amount}}',
+    passed: 'Correctos: {{amount}}',
+    skipped: 'Omitidos: {{amount}}',
+  },
+  state: {
+    queued: 'En cola',
+    in_progress: 'En curso',
+    success: 'Correcto',
+    failure: 'Falló',
+    cancelled: 'Cancelado',
+    skipped: 'Omitido',
+  },
+  duration: {
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min {{seconds}} s',
+    hours: '{{hours}} h {{minutes}} min',
+  },
+  failedIn: 'Falló en «{{step}}»',
+  none: 'Sin checks',
+  noneDetail: 'Aún no hay resultados para este commit.',
+  refresh: 'Actualizar',
+  othersHidden: 'Los checks de otras apps están ocultos',
+  othersHiddenDetail: 'Un token fine-grained solo puede leer GitHub Actions. Uno clásico los muestra todos.',
+  openLog: 'Abrir log',
+  readingLog: 'Buscando la causa…',
+  moreAnnotations_one: 'Ver {{count}} anotación más',
+  moreAnnotations_many: 'Ver {{count}} de anotaciones más',
+  moreAnnotations_other: 'Ver {{count}} anotaciones más',
+  level: {
+    failure: 'Error',
+    warning: 'Advertencia',
+    notice: 'Aviso',
+  },
+  rerun: 'Relanzar jobs fallidos',
+  rerunStarted: 'Los jobs fallidos se ejecutarán de nuevo.',
+};

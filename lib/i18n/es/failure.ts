@@ -1,0 +1,36 @@
+import type { Catalog } from '../catalog';
+
+export const failure: Catalog<'es'>['failure'] = {
+  unreachable: 'El servidor no respondió. Revisa tu red o VPN y la dirección.',
+  offlineSince: 'Sin conexión · actualizado: {{time}}',
+  hostUnreachable: '{{host}} no respondió.',
+  certificate: 'Certificado no confiable',
+  certificateDetail:
+    'Instala en este teléfono el certificado de la CA que lo firmó. iOS: abre el archivo, instala el perfil y actívalo en Ajustes › General › Información › Ajustes de confianza de certificados. Android: Ajustes › Seguridad › Cifrado y credenciales › Instalar un certificado.',
+  unauthorized: 'Token rechazado',
+  unauthorizedDetail: 'El servidor respondió 401. El token es incorrecto, caducó o fue revocado.',
+  tokenLost: 'Falta el token',
+  tokenLostDetail: 'El token ya no está en el llavero del teléfono. Vuelve a introducirlo.',
+  rateLimited: 'Límite de peticiones alcanzado',
+  rateLimitedDetail: 'Se restablece: {{time}}.',
+  missingScope: 'Al token le falta un permiso',
+  missingScopeDetail: 'Crea un token que también tenga {{scopes}}.',
+  missingScopeUnnamed: 'No tiene permiso para este repositorio o esta acción.',
+  singleSignOn: 'Se requiere SSO',
+  singleSignOnDetail: 'La organización exige autorizar este token en el sitio web.',
+  authorise: 'Autorizar',
+  notFound: 'No encontrado',
+  notFoundDetail: 'Revisa el nombre. Un repositorio privado necesita un token que pueda leerlo.',
+  refused: 'El servidor lo rechazó',
+  serverError: 'Error del servidor',
+  status: 'Respondió {{status}} sin dar un motivo.',
+  headMoved: 'Se subieron commits nuevos',
+  headMovedDetail: 'Revisa los commits nuevos y vuelve a intentarlo.',
+  tooLarge: 'Demasiado grande para mostrarlo',
+  tooLargeDetail: 'Pullfinch lee hasta {{megabytes}} MB.',
+  badReply: 'Respuesta ilegible',
+  badReplyDetail:
+    'El servidor envió algo inesperado. Puede haber una página de inicio de sesión o un proxy de por medio.',
+  cancelled: 'Interrumpido',
+  cancelledDetail: 'El servidor se modificó durante la operación.',
+};

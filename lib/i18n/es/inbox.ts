@@ -1,0 +1,52 @@
+import type { Catalog } from '../catalog';
+
+export const inbox: Catalog<'es'>['inbox'] = {
+  title: 'Bandeja',
+  search: 'Buscar',
+  searchHint: 'Título, repositorio, número, autor',
+  queues: 'Listas',
+  queue: {
+    review: 'Por revisar',
+    mine: 'Míos',
+    open: 'Abiertos',
+  },
+  hostFilter: 'Filtrar por servidor',
+  allHosts: 'Todos',
+  loadMore: 'Cargar más',
+  reviewRequested: 'Revisión pedida',
+  myVerdict: {
+    approved: 'Lo aprobaste',
+    changes_requested: 'Pediste cambios',
+    commented: 'Comentaste',
+  },
+  empty: {
+    nothing: 'Nada pendiente',
+    review: 'Aquí aparecen los pull requests que esperan tu revisión.',
+    mine: 'Aquí aparecen tus pull requests abiertos.',
+    open: 'Observa un repositorio en su sitio web o sigue uno público desde Explorar.',
+    noToken: 'Añade un token para ver esta lista',
+    noTokenDetail: 'Sin token, el servidor es de solo lectura y no sabe quién eres.',
+    addToken: 'Añadir token',
+    failed: 'No se pudo cargar esta lista',
+    failedDetail: 'Puede que haya pull requests para ti. El aviso de arriba explica qué falló.',
+    noMatch: 'Sin resultados',
+    noMatchDetail: 'Prueba con otras palabras u otra lista.',
+  },
+  gap: {
+    title: 'Faltan algunos pull requests de {{host}}',
+    incomplete: 'La búsqueda del servidor tardó demasiado. Actualiza para reintentarlo.',
+    capped: 'La búsqueda del servidor solo devuelve los primeros 1000.',
+    sso: 'Una organización exige autorizar este token para SSO.',
+  },
+  welcome: {
+    title: 'Cada pull request.\nUna sola bandeja.',
+    detail: 'Pullfinch reúne GitHub, Gitea, Forgejo y Codeberg en tu teléfono.',
+    review: 'Revisa y fusiona',
+    reviewDetail: 'Diffs completos, comentarios y aprobaciones.',
+    logs: 'Descubre por qué falló la CI',
+    logsDetail: 'Los logs se abren en el fallo.',
+    privacy: 'Sin cuenta ni rastreo',
+    privacyDetail: 'Los tokens se quedan en el llavero del teléfono.',
+    browse: 'Explorar repos públicos',
+  },
+};

@@ -1,0 +1,47 @@
+import type { Catalog } from '../catalog';
+
+export const checks: Catalog<'fr'>['checks'] = {
+  failed_one: '{{count}} check en échec',
+  failed_many: '{{count}} de checks en échec',
+  failed_other: '{{count}} checks en échec',
+  running_one: '{{count}} check en cours',
+  running_many: '{{count}} de checks en cours',
+  running_other: '{{count}} checks en cours',
+  passed: 'Tous les checks ont réussi',
+  tally: {
+    running: 'En cours : {{amount}}',
+    passed: 'Réussis : {{amount}}',
+    skipped: 'Ignorés : {{amount}}',
+  },
+  state: {
+    queued: 'En attente',
+    in_progress: 'En cours',
+    success: 'Réussi',
+    failure: 'Échec',
+    cancelled: 'Annulé',
+    skipped: 'Ignoré',
+  },
+  duration: {
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min {{seconds}} s',
+    hours: '{{hours}} h {{minutes}} min',
+  },
+  failedIn: 'Échec dans « {{step}} »',
+  none: 'Aucun check',
+  noneDetail: 'Aucun résultat pour ce commit pour l’instant.',
+  refresh: 'Actualiser',
+  othersHidden: 'Les checks des autres apps sont masqués',
+  othersHiddenDetail: 'Un jeton fine-grained ne lit que GitHub Actions. Un jeton classique les affiche tous.',
+  openLog: 'Ouvrir le log',
+  readingLog: 'Recherche de la cause…',
+  moreAnnotations_one: 'Afficher {{count}} annotation de plus',
+  moreAnnotations_many: 'Afficher {{count}} d’annotations de plus',
+  moreAnnotations_other: 'Afficher {{count}} annotations de plus',
+  level: {
+    failure: 'Erreur',
+    warning: 'Avertissement',
+    notice: 'Remarque',
+  },
+  rerun: 'Relancer les jobs en échec',
+  rerunStarted: 'Les jobs en échec vont être relancés.',
+};

@@ -1,0 +1,36 @@
+import type { Catalog } from '../catalog';
+
+export const failure: Catalog<'fr'>['failure'] = {
+  unreachable: 'Le serveur n’a pas répondu. Vérifiez votre réseau ou VPN, et l’adresse.',
+  offlineSince: 'Hors ligne · mise à jour : {{time}}',
+  hostUnreachable: '{{host}} n’a pas répondu.',
+  certificate: 'Certificat non approuvé',
+  certificateDetail:
+    'Installez sur ce téléphone le certificat de l’autorité qui l’a signé. iOS : ouvrez le fichier, installez le profil, puis activez-le dans Réglages › Général › Informations › Réglages des certificats. Android : Paramètres › Sécurité › Chiffrement et identifiants › Installer un certificat.',
+  unauthorized: 'Jeton refusé',
+  unauthorizedDetail: 'Le serveur a répondu 401. Le jeton est incorrect, expiré ou révoqué.',
+  tokenLost: 'Jeton manquant',
+  tokenLostDetail: 'Le jeton n’est plus dans le trousseau du téléphone. Saisissez-le à nouveau.',
+  rateLimited: 'Limite de requêtes atteinte',
+  rateLimitedDetail: 'Réinitialisation : {{time}}.',
+  missingScope: 'Il manque un droit au jeton',
+  missingScopeDetail: 'Créez un jeton qui a aussi {{scopes}}.',
+  missingScopeUnnamed: 'Il n’a pas de droit sur ce dépôt ou cette action.',
+  singleSignOn: 'Authentification SSO requise',
+  singleSignOnDetail: 'L’organisation exige que ce jeton soit autorisé sur le site.',
+  authorise: 'Autoriser',
+  notFound: 'Introuvable',
+  notFoundDetail: 'Vérifiez le nom. Un dépôt privé demande un jeton qui peut le lire.',
+  refused: 'Le serveur a refusé',
+  serverError: 'Erreur du serveur',
+  status: 'Il a répondu {{status}} sans donner de raison.',
+  headMoved: 'De nouveaux commits ont été poussés',
+  headMovedDetail: 'Regardez les nouveaux commits, puis réessayez.',
+  tooLarge: 'Trop volumineux pour être affiché',
+  tooLargeDetail: 'Pullfinch lit jusqu’à {{megabytes}} Mo.',
+  badReply: 'Réponse illisible',
+  badReplyDetail:
+    'Le serveur a envoyé une réponse inattendue. Une page de connexion ou un proxy s’interpose peut-être.',
+  cancelled: 'Interrompu',
+  cancelledDetail: 'L’hôte a été modifié pendant l’opération.',
+};

@@ -1,0 +1,52 @@
+import type { Catalog } from '../catalog';
+
+export const inbox: Catalog<'fr'>['inbox'] = {
+  title: 'Réception',
+  search: 'Rechercher',
+  searchHint: 'Titre, dépôt, numéro, auteur',
+  queues: 'Listes',
+  queue: {
+    review: 'À relire',
+    mine: 'Mes PR',
+    open: 'Ouvertes',
+  },
+  hostFilter: 'Filtrer par hôte',
+  allHosts: 'Tous les hôtes',
+  loadMore: 'Charger la suite',
+  reviewRequested: 'Revue demandée',
+  myVerdict: {
+    approved: 'Vous avez approuvé',
+    changes_requested: 'Vous voulez des modifs',
+    commented: 'Vous avez commenté',
+  },
+  empty: {
+    nothing: 'Rien en attente',
+    review: 'Les pull requests qui attendent votre revue s’affichent ici.',
+    mine: 'Vos pull requests ouvertes s’affichent ici.',
+    open: 'Abonnez-vous à un dépôt sur son site, ou suivez un dépôt public depuis Explorer.',
+    noToken: 'Ajoutez un jeton pour voir cette liste',
+    noTokenDetail: 'Sans jeton, un hôte est en lecture seule et ne sait pas qui vous êtes.',
+    addToken: 'Ajouter un jeton',
+    failed: 'Impossible de charger cette liste',
+    failedDetail: 'Des pull requests vous attendent peut-être. Le bandeau ci-dessus indique le problème.',
+    noMatch: 'Aucun résultat',
+    noMatchDetail: 'Essayez d’autres mots ou une autre liste.',
+  },
+  gap: {
+    title: 'Il manque des pull requests de {{host}}',
+    incomplete: 'La recherche du serveur a expiré. Actualisez pour réessayer.',
+    capped: 'La recherche du serveur ne renvoie que les 1 000 premières.',
+    sso: 'Une organisation exige que ce jeton soit autorisé pour le SSO.',
+  },
+  welcome: {
+    title: 'Vos pull requests.\nUne seule boîte.',
+    detail: 'Pullfinch réunit GitHub, Gitea, Forgejo et Codeberg sur votre téléphone.',
+    review: 'Relisez et fusionnez',
+    reviewDetail: 'Diffs complets, commentaires et approbations.',
+    logs: 'Voyez pourquoi la CI échoue',
+    logsDetail: 'Les logs s’ouvrent sur l’erreur.',
+    privacy: 'Ni compte ni pistage',
+    privacyDetail: 'Les jetons restent dans le trousseau du téléphone.',
+    browse: 'Explorer les dépôts publics',
+  },
+};

@@ -1,0 +1,52 @@
+import type { Catalog } from '../catalog';
+
+export const inbox: Catalog<'zh'>['inbox'] = {
+  title: '收件箱',
+  search: '搜索',
+  searchHint: '标题、仓库、编号、作者',
+  queues: '列表',
+  queue: {
+    review: '待我评审',
+    mine: '我的',
+    open: '开启中',
+  },
+  hostFilter: '按服务器筛选',
+  allHosts: '全部',
+  loadMore: '加载更多',
+  reviewRequested: '请求评审',
+  myVerdict: {
+    approved: '你已批准',
+    changes_requested: '你已请求修改',
+    commented: '你已评论',
+  },
+  empty: {
+    nothing: '没有待办',
+    review: '请求你评审的拉取请求会显示在这里。',
+    mine: '你创建且仍开启的拉取请求会显示在这里。',
+    open: '在网站上关注仓库，或在“浏览”中关注公开仓库。',
+    noToken: '添加令牌以查看此列表',
+    noTokenDetail: '没有令牌时服务器为只读，也无法识别你的身份。',
+    addToken: '添加令牌',
+    failed: '无法加载此列表',
+    failedDetail: '可能有等你处理的拉取请求。原因见上方提示。',
+    noMatch: '没有匹配项',
+    noMatchDetail: '试试其他关键词或其他列表。',
+  },
+  gap: {
+    title: '{{host}} 的部分拉取请求未显示',
+    incomplete: '服务器搜索超时，请刷新重试。',
+    capped: '服务器搜索只返回前 1,000 条。',
+    sso: '有组织要求为此令牌授权单点登录。',
+  },
+  welcome: {
+    title: '所有拉取请求，\n一个收件箱。',
+    detail: 'Pullfinch 把 GitHub、Gitea、Forgejo 和 Codeberg 汇集到你的手机上。',
+    review: '评审与合并',
+    reviewDetail: '完整差异、评论和批准。',
+    logs: '看清 CI 为何失败',
+    logsDetail: '日志直接定位到失败处。',
+    privacy: '无需账号，绝不跟踪',
+    privacyDetail: '令牌只保存在手机的钥匙串中。',
+    browse: '浏览公开仓库',
+  },
+};
