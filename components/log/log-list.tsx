@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { foldAt, groupTitledBy, type LogDocument, type StepFold } from '@/lib/logs/document';
-import { openingLine, rowIndexOf, type LogRow } from '@/lib/logs/rows';
+import { rowIndexOf, type LogRow } from '@/lib/logs/rows';
 import { LogLine } from './log-line';
 import { metricsOf, rowAbove, unwrappedWidth } from './log-metrics';
 import { StepRow } from './step-row';
-import { PLACES, type LogPlace } from './use-log-place';
+import type { Jump, LogPlace } from './use-log-place';
 import { WholeLineSheet } from './whole-line-sheet';
 
 /** FlashList keeps returning to its first row for 100 ms. */
@@ -32,7 +32,7 @@ interface Props {
 function isInView(list: FlashListRef<LogRow>, index: number): boolean {
   const { y = -1, height = 0 } = list.getLayout(index) ?? {};
   const top = list.getAbsoluteLastScrollOffset();
-  return y >= top && y + height <= top + list.getWindowSize().height;
+  return y >= top - 1 && y + height <= top + list.getWindowSize().height + 1;
 }
 
 export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTopStep }: Props) {
@@ -45,36 +45,52 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
   const wideWidth = useMemo(() => (wraps ? 0 : unwrappedWidth(log, metrics)), [log, metrics, wraps]);
   const errors = useMemo(() => new Set(log.errorLines), [log]);
   const [wholeLine, setWholeLine] = useState<number | null>(null);
-  const [isLoaded, setLoaded] = useState(false);
 
-  // Starting from an estimate draws one screen of rows. Measuring first and scrolling would draw three.
-  const [firstIndex] = useState(() => {
-    const index = rowIndexOf(rows, openingLine(log));
-    const room = { width, height: (height - insets.top - insets.bottom - takenHeight) * PLACES.low };
-    if (log.failureLine !== null) return rowAbove(log, rows, index, room, metrics);
-    return openingLine(log) === 0 ? 0 : index;
-  });
+  const firstRowFor = (to: Jump, listHeight: number) =>
+    rowAbove(
+      log,
+      rows,
+      rowIndexOf(rows, to.line),
+      { width: wideWidth || width, height: listHeight * to.place },
+      metrics,
+    );
+
+  // A jump mounts the list anew at an estimated first row, as opening does, which draws one screen of rows.
+  // FlashList's own scrolling across rows that it has not measured can draw over a thousand.
+  const [mount, setMount] = useState(() => ({
+    key: 0,
+    firstRow: firstRowFor(jump, height - insets.top - insets.bottom - takenHeight),
+    jump,
+  }));
+  const [loadedKey, setLoadedKey] = useState<number>();
 
   function noteTopStep() {
     const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
     onTopStep(typeof row === 'number' ? foldAt(log.steps, row) : undefined);
   }
 
-  const scroll = useEffectEvent(() => {
-    const to = jump?.to ?? (log.failureLine !== null && { line: log.failureLine, place: PLACES.low });
-    if (to === 'top') list.current?.scrollToTop({ animated: false });
-    else if (to === 'end') list.current?.scrollToEnd({ animated: false });
-    else if (to && list.current && !isInView(list.current, rowIndexOf(rows, to.line))) {
-      void list.current.scrollToIndex({ index: rowIndexOf(rows, to.line), viewPosition: to.place });
+  const follow = useEffectEvent(() => {
+    if (!list.current || jump === mount.jump) return;
+    if (isInView(list.current, rowIndexOf(rows, jump.line))) return noteTopStep();
+    setMount({ key: mount.key + 1, firstRow: firstRowFor(jump, list.current.getWindowSize().height), jump });
+  });
+  useEffect(() => {
+    const timer = setTimeout(follow);
+    return () => clearTimeout(timer);
+  }, [jump]);
+
+  const mendEstimate = useEffectEvent(() => {
+    const index = rowIndexOf(rows, jump.line);
+    if (list.current && !isInView(list.current, index)) {
+      void list.current.scrollToIndex({ index, viewPosition: jump.place });
     }
     noteTopStep();
   });
   useEffect(() => {
-    if (!isLoaded) return undefined;
-    // Before any jump, this mends an estimate that has left the failure out of view.
-    const timer = setTimeout(scroll, jump ? 0 : SETTLED_MS);
+    if (loadedKey !== mount.key) return undefined;
+    const timer = setTimeout(mendEstimate, SETTLED_MS);
     return () => clearTimeout(timer);
-  }, [jump, isLoaded]);
+  }, [loadedKey, mount.key]);
 
   function renderRow({ item: row }: { item: LogRow }) {
     if (typeof row !== 'number')
@@ -107,14 +123,15 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
         contentContainerStyle={{ minWidth: '100%', width: wraps ? '100%' : wideWidth }}
       >
         <FlashList
+          key={mount.key}
           ref={list}
           data={rows}
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          initialScrollIndex={firstIndex}
+          initialScrollIndex={mount.firstRow}
           keyboardShouldPersistTaps="handled"
-          onLoad={() => setLoaded(true)}
+          onLoad={() => setLoadedKey(mount.key)}
           onScroll={noteTopStep}
         />
       </ScrollView>
