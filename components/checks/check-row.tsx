@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { hasFailed, type Check } from '@/lib/model/check';
 import type { PullHead } from '@/lib/queries/log-reads';
 import { dotOf, durationOf, stateOf } from './describe-check';
-import { openLog } from './open-log';
+import { useOpenLog } from './use-open-log';
 
 export interface CheckProps {
   pull: PullHead;
@@ -19,13 +19,14 @@ export interface CheckProps {
 /** A line of the list, or the title of a failed check's card. */
 export function CheckRow({ pull, check, readAt }: CheckProps) {
   const { t } = useTranslation();
+  const openLog = useOpenLog(pull, check);
   const isTitle = hasFailed(check);
   const state = stateOf(check, t);
   const duration = durationOf(check, readAt, t);
   return (
     <Touchable
       label={[check.name, state, duration].filter(Boolean).join(', ')}
-      onPress={() => openLog(pull, check)}
+      onPress={openLog}
       className={`flex-row items-center gap-2.5 py-2 ${isTitle ? 'min-h-11 px-3' : 'min-h-[52px] border-b border-line bg-surface px-4'}`}
     >
       <CiDot state={dotOf(check)} label={state} />

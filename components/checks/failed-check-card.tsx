@@ -11,7 +11,7 @@ import { useAnnotations, useLog, usePreparedLog } from '@/lib/queries/log-reads'
 import { AnnotationList } from './annotation-list';
 import { CheckRow, type CheckProps } from './check-row';
 import { stateOf } from './describe-check';
-import { openLog } from './open-log';
+import { useOpenLog } from './use-open-log';
 
 const SUMMARY_LINES = 6;
 /** Jobs further down the list are looked up when they are tapped. */
@@ -32,6 +32,7 @@ function CardBody({
 }: Props & { log?: LogDocument; isReading?: boolean }) {
   const { t } = useTranslation();
   const { pull, check } = row;
+  const openLog = useOpenLog(pull, check);
   const { data: annotations = [] } = useAnnotations(pull, check, isVisible);
   const { readUnasked = false } = useCan(pull.hostId);
   usePreparedLog(pull, check, isVisible && readUnasked && place < PREPARED_CHECKS && !isReading);
@@ -64,7 +65,7 @@ function CardBody({
         {outsideUrl ? (
           <Button tone={tone} label={t('common.openInBrowser')} onPress={() => openInBrowser(outsideUrl)} />
         ) : (
-          <Button tone={tone} label={t('checks.openLog')} onPress={() => openLog(pull, check)} />
+          <Button tone={tone} label={t('checks.openLog')} onPress={openLog} />
         )}
         <AnnotationList annotations={annotations} />
       </View>

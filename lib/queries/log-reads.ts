@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import * as z from 'zod';
 import { parseLog, type LogDocument } from '../logs/document';
 import type { MissingReason } from '../logs/source';
@@ -6,7 +6,7 @@ import { annotationSchema, type Check } from '../model/check';
 import type { PullRef, PullRequest } from '../model/pull';
 import { hostQuery, useHostQuery, type HostRead } from './host-query';
 import { keys } from './keys';
-import { useRuntime } from './runtime';
+import { useRuntime, type Runtime } from './runtime';
 
 /** A log can be 32 MB, so it is never stored, and leaves memory this long after the last screen that shows it. */
 const IN_MEMORY_MS = 5000;
@@ -23,15 +23,22 @@ const logRead = (pull: PullHead, check: Check): HostRead<ReadLog> => ({
   },
 });
 
-/** While not `enabled`, it downloads nothing but gives a log that another screen has read. */
-export const useLog = (pull: PullHead, check: Check, enabled = true) =>
-  useQuery({
-    ...hostQuery(useRuntime(), logRead(pull, check)),
-    enabled,
+const logQuery = (runtime: Runtime, pull: PullHead, check: Check) =>
+  queryOptions({
+    ...hostQuery(runtime, logRead(pull, check)),
     gcTime: IN_MEMORY_MS,
     staleTime: ({ state }) => (state.data?.kind === 'log' ? Infinity : 0),
     structuralSharing: false,
   });
+
+/** While not `enabled`, it downloads nothing but gives a log that another screen has read. */
+export const useLog = (pull: PullHead, check: Check, enabled = true) =>
+  useQuery({ ...logQuery(useRuntime(), pull, check), enabled });
+
+export function useFetchLog(pull: PullHead, check: Check): () => void {
+  const runtime = useRuntime();
+  return () => void runtime.queryClient.prefetchQuery(logQuery(runtime, pull, check));
+}
 
 /** Finds the check's job ahead of a tap, which then costs one round trip. */
 export function usePreparedLog(pull: PullHead, check: Check, enabled: boolean): void {
