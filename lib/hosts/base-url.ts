@@ -1,7 +1,7 @@
 import ipaddr from 'ipaddr.js';
+import { tidy } from '../links/address';
 import type { HostKind } from '../model/host';
 
-const MAX_LENGTH = 2000;
 const SCHEME = /^([a-z][a-z\d+]*):\/\//i;
 const SCP_STYLE = /^[\w.-]+@([^/:@]+|\[[\da-f:]+\]):(?!\d+(?:\/?$|\/[^/]*\/.))/i;
 const GIT_SCHEMES = ['ssh', 'git', 'git+ssh', 'ssh+git'];
@@ -36,19 +36,11 @@ function asWebAddress(typed: string): string | null {
 }
 
 function parseAddress(typed: string): URL | null {
-  if (typed.length > MAX_LENGTH) return null;
-  const tidy = typed
-    // A phone's URL class leaves wide letters and dots as they are, but its network stack does not.
-    .normalize('NFKC')
-    .replaceAll('\u3002', '.')
-    .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
-    .trim()
-    .replace(/^git clone\s+/, '')
-    .replace(/^[<"'`]|[>"'`]$/g, '')
+  const mended = tidy(typed.replace(/^\s*git clone\s/, ''))
     .replace(/\s*([./:])\s*/g, '$1')
     .replace(/^(https?)(:\/+|\/\/)/i, '$1://');
   try {
-    const address = asWebAddress(tidy);
+    const address = asWebAddress(mended);
     return address && !/\s/.test(address.split(/[?#]/, 1).join()) ? new URL(address) : null;
   } catch {
     return null;

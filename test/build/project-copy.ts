@@ -8,9 +8,9 @@ export const ROOT = join(__dirname, '../..');
 
 /** Runs one of the project's tools with these build settings, and none from the shell or from .env. */
 export function runTool([tool, ...args]: string[], cwd: string, settings: Record<string, string> = {}) {
-  const { PATH, HOME, TMPDIR } = process.env;
+  const system = { PATH: process.env.PATH, HOME: process.env.HOME, TMPDIR: process.env.TMPDIR };
   const expo = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
-  const env = { PATH, HOME, TMPDIR, ...expo, ...settings };
+  const env = { ...system, ...expo, ...settings };
   return promisify(execFile)(join(ROOT, 'node_modules/.bin', tool), args, { cwd, env });
 }
 
