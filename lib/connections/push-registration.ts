@@ -92,8 +92,7 @@ export async function leaveRelay(services: Services): Promise<boolean> {
   const settings = pushSetting.get();
   if (!settings.relayUrl) return true;
   const [key] = await Promise.all([readKey(services), pushSetting.set(NO_PUSH)]);
-  await removeSecrets(services.keychain, ['relay']);
-  return new Promise((resolve) => {
+  const farewell = new Promise<boolean>((resolve) => {
     const timer = setTimeout(resolve, FAREWELL_MS, false);
     calls
       .add(() => unregister(services, settings, key))
@@ -103,6 +102,8 @@ export async function leaveRelay(services: Services): Promise<boolean> {
       )
       .finally(() => clearTimeout(timer));
   });
+  await removeSecrets(services.keychain, ['relay']);
+  return farewell;
 }
 
 /** In this order no key is ever paired with another relay's address, whichever step fails. */
