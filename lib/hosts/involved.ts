@@ -1,7 +1,5 @@
 import { pullKey, type PullSummary } from '../model/pull';
-
-export const byNewestUpdate = (a: PullSummary, b: PullSummary): number =>
-  Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
+import { newestFirst } from '../model/queue';
 
 /** Joins the hits of several searches. What one search knows about my part in a pull request is kept. */
 export function createPullSet() {
@@ -17,6 +15,6 @@ export function createPullSet() {
         });
       }
     },
-    list: (): PullSummary[] => [...found.values()].sort(byNewestUpdate),
+    list: (): PullSummary[] => newestFirst([...found.values()]),
   };
 }

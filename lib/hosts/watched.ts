@@ -3,7 +3,6 @@ import { failureOf, isRefusal } from '../http/failure';
 import { repoName, repoRefSchema, type RepoRef } from '../model/host';
 import type { PullPage, PullSummary } from '../model/pull';
 import type { ClientParts, HostClient } from './client';
-import { byNewestUpdate } from './involved';
 import { recall, remember } from './memory';
 
 /** Two rounds and the six pages that list 300 watched repositories make 20 requests. */
@@ -83,5 +82,5 @@ export async function pageWatched(
   }
   // One locked repository must not hide the others, but a token that opens none must not read as "nothing".
   if (!hasReadOne && locks.length > 0) throw locks[0];
-  return { pulls: pulls.sort(byNewestUpdate), next: feeds.length > 0 ? JSON.stringify(feeds) : null };
+  return { pulls: newestFirst(pulls), next: feeds.length > 0 ? JSON.stringify(feeds) : null };
 }

@@ -1,27 +1,16 @@
 import * as z from 'zod';
-import type { Host, RepoRef } from '../../model/host';
-import { isSameLogin } from '../../model/person';
 import type { PullRef, PullRequest } from '../../model/pull';
+import { basicsOf, sharedBasicsSchema, stateOf } from '../basics';
 import type { ClientParts } from '../client';
 import { recall, remember } from '../memory';
 import { encodeSegment, pullPath } from '../paths';
 import { readJson, readUntil } from '../read';
-import { flag, numberOrNull, orNull, text, textOrNull, time } from '../wire';
+import { flag, numberOrNull, orNull, text, textOrNull } from '../wire';
 import { person } from './wire';
 
 const CONFLICT_PAUSES_MS = [500, 1000];
 
-/** What a search hit, a list row and the detail have in common. */
-export const basicsSchema = z.object({
-  number: z.int().positive(),
-  title: z.string(),
-  user: person,
-  state: text,
-  draft: flag,
-  merged: flag,
-  created_at: time,
-  updated_at: time,
-});
+export const basicsSchema = sharedBasicsSchema.extend({ user: person });
 
 /** `ref` turns into `refs/pull/N/head` once the branch is deleted, while `label` keeps its name. */
 const sideSchema = z.object({ label: text, ref: text, sha: z.string(), repo_id: numberOrNull });
@@ -35,27 +24,6 @@ const detailSchema = basicsSchema.extend({
   additions: numberOrNull,
   deletions: numberOrNull,
   changed_files: numberOrNull,
-});
-
-type Basics = z.infer<typeof basicsSchema>;
-
-function stateOf(pull: Basics): PullRequest['state'] {
-  if (pull.merged) return 'merged';
-  return pull.state === 'closed' ? 'closed' : 'open';
-}
-
-export const basicsOf = (host: Host, { owner, repo }: RepoRef, pull: Basics) => ({
-  hostId: host.id,
-  owner,
-  repo,
-  number: pull.number,
-  title: pull.title,
-  author: pull.user,
-  state: stateOf(pull),
-  draft: pull.draft,
-  isMine: isSameLogin(pull.user.login, host.login),
-  createdAt: pull.created_at,
-  updatedAt: pull.updated_at,
 });
 
 /** One read, in which `mergeable: false` may only mean that the server is still checking. */

@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import type { RepoRef } from '../../model/host';
 import type { InvolvedPulls, PullPage, PullSummary } from '../../model/pull';
+import { basicsOf } from '../basics';
 import type { ClientParts } from '../client';
 import { createPullSet } from '../involved';
 import { readList, readPage, readPages } from '../paging';
 import { repoPath } from '../paths';
 import { pageWatched, rememberParticipation, type ActiveRepo } from '../watched';
 import { flag, numberOrNull, orNull, time } from '../wire';
-import { basicsOf, basicsSchema } from './pull';
+import { basicsSchema } from './pull';
 import { FULL_PAGE, nullableListingOf } from './wire';
 
 /** Filters narrow one another, so each takes a search of its own. */

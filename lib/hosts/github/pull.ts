@@ -1,24 +1,14 @@
 import * as z from 'zod';
-import type { Host, RepoRef } from '../../model/host';
-import { isSameLogin } from '../../model/person';
 import type { PullRef, PullRequest } from '../../model/pull';
+import { basicsOf, sharedBasicsSchema, stateOf } from '../basics';
 import type { ClientParts } from '../client';
 import { encodeSegment, pullPath } from '../paths';
 import { readJson } from '../read';
-import { arrayOf, flag, numberOrNull, orNull, text, textOrNull, time } from '../wire';
+import { arrayOf, flag, numberOrNull, orNull, text, textOrNull } from '../wire';
 import { person } from './wire';
 
-/** What a search hit, a list row and the detail have in common. */
-export const basicsSchema = z.object({
-  number: z.int().positive(),
-  title: z.string(),
+export const basicsSchema = sharedBasicsSchema.extend({
   user: person,
-  state: text,
-  draft: flag,
-  merged: flag,
-  merged_at: textOrNull,
-  created_at: time,
-  updated_at: time,
   requested_reviewers: arrayOf(z.object({ login: z.string() })),
 });
 
@@ -38,27 +28,6 @@ const detailSchema = basicsSchema.extend({
   additions: numberOrNull,
   deletions: numberOrNull,
   changed_files: numberOrNull,
-});
-
-type Basics = z.infer<typeof basicsSchema>;
-
-function stateOf(pull: Basics): PullRequest['state'] {
-  if (pull.merged || pull.merged_at) return 'merged';
-  return pull.state === 'closed' ? 'closed' : 'open';
-}
-
-export const basicsOf = (host: Host, { owner, repo }: RepoRef, pull: Basics) => ({
-  hostId: host.id,
-  owner,
-  repo,
-  number: pull.number,
-  title: pull.title,
-  author: pull.user,
-  state: stateOf(pull),
-  draft: pull.draft,
-  isMine: isSameLogin(pull.user.login, host.login),
-  createdAt: pull.created_at,
-  updatedAt: pull.updated_at,
 });
 
 export const readDetail = (parts: ClientParts, ref: PullRef) =>

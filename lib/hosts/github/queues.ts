@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { repoRefSchema, type RepoRef } from '../../model/host';
 import { isSameLogin } from '../../model/person';
 import type { InvolvedPulls, PullPage, PullSummary } from '../../model/pull';
+import { basicsOf } from '../basics';
 import type { ClientParts } from '../client';
 import { createPullSet } from '../involved';
 import { readList, readPage, readPages } from '../paging';
@@ -9,7 +10,7 @@ import { repoPath } from '../paths';
 import { ifOffered } from '../read';
 import { pageWatched, rememberParticipation, type ActiveRepo } from '../watched';
 import { count, flag, listingOf, numberOrNull, time } from '../wire';
-import { basicsOf, basicsSchema } from './pull';
+import { basicsSchema } from './pull';
 import { FULL_PAGE } from './wire';
 
 const SEARCH_CAP = 1000;
