@@ -6,27 +6,21 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
 import { OutsideEvents } from '@/components/links/outside-events';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { showToast, ToastOutlet } from '@/components/ui/toast';
+import { ToastOutlet } from '@/components/ui/toast';
 import { useRuntime } from '@/lib/queries/runtime';
 import { useStartup } from '@/lib/queries/startup';
-import { unsavedKeys } from '@/lib/storage/records';
 import { FONT_FILES } from '@/lib/theme/font-files';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Themed } from './themed';
+import { useBackgroundFailures } from './use-background-failures';
 import { useLanguage } from './use-language';
 
 function Routes() {
-  const { t } = useTranslation();
-  const hasUnsaved = useStore(unsavedKeys, (keys) => keys.length > 0);
-  useEffect(() => {
-    if (hasUnsaved) showToast(t('common.storage.full'));
-  }, [hasUnsaved, t]);
-
+  useBackgroundFailures();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

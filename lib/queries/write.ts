@@ -1,4 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { createStore } from 'zustand';
 import type { HostClient } from '../hosts/client';
 import { failureOf, type Failure } from '../http/failure';
 import { pullKey, type PullRef } from '../model/pull';
@@ -55,6 +57,9 @@ async function sendOnce<Input, Evidence>(
 
 const underWay = new Map<string, Promise<boolean>>();
 
+/** The last write that failed after its screen or sheet had closed. */
+export const unseenFailure = createStore<{ pull: PullRef; failure: Failure } | null>(() => null);
+
 export interface Writer<Input> {
   /** Resolves to whether it arrived. A call made while another is under way joins that one. */
   send(input: Input): Promise<boolean>;
@@ -65,10 +70,17 @@ export interface Writer<Input> {
 /** A write that is never repeated blindly. The pull request is read again after it, whatever the outcome. */
 export function useWrite<Input, Evidence>(ref: PullRef, write: Write<Input, Evidence>): Writer<Input> {
   const runtime = useRuntime();
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+
   const mutationKey = [pullKey(ref), write.name];
   const { mutateAsync, error } = useMutation({
     mutationKey,
     mutationFn: (input: Input) => sendOnce(runtime, ref, write, input),
+    onError: (thrown) => isShown.current || unseenFailure.setState({ pull: ref, failure: failureOf(thrown) }),
     onSettled: () => void refresh(runtime, keys.pull(ref)),
   });
   return {

@@ -3,11 +3,13 @@ import * as z from 'zod';
 import { changePrintOf } from '../diff/fingerprint';
 import type { FileDiff } from '../model/diff';
 import { pullKey, type PullRef } from '../model/pull';
-import { createCollection } from './collection';
+import { createRecentCollection } from './recent-collection';
+
+const KEPT_PULLS = 300;
 
 /** Each path with the print of the change that was viewed, so that another change is not marked. */
-const viewed = createCollection('viewed', z.array(z.tuple([z.string(), z.string()])));
-const lastFiles = createCollection('lastFiles', z.string());
+const viewed = createRecentCollection('viewed', z.array(z.tuple([z.string(), z.string()])), KEPT_PULLS);
+const lastFiles = createRecentCollection('lastFiles', z.string(), KEPT_PULLS);
 
 export function useViewed(pull: PullRef) {
   const id = pullKey(pull);
@@ -20,7 +22,7 @@ export function useViewed(pull: PullRef) {
         const next = new Map(prints);
         if (isViewed) next.set(file.path, changePrintOf(file));
         else next.delete(file.path);
-        void (next.size > 0 ? viewed.set(id, [...next]) : viewed.remove(id));
+        viewed.set(id, [...next]);
       },
     };
   }, [id, marks]);
@@ -28,4 +30,4 @@ export function useViewed(pull: PullRef) {
 
 export const readLastFile = (pull: PullRef) => lastFiles.get(pullKey(pull));
 
-export const saveLastFile = (pull: PullRef, path: string): void => void lastFiles.set(pullKey(pull), path);
+export const saveLastFile = (pull: PullRef, path: string): void => lastFiles.set(pullKey(pull), path);

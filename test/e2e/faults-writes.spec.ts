@@ -134,3 +134,15 @@ test('an approval carries the commit that was shown, even when a newer one is kn
   await expect(action(page, 'Approve')).toBeDisabled();
   expect(pull.reviews).toMatchObject([{ commitId: headSha }]);
 });
+
+test('a write that fails after its screen has closed is reported', async ({ app, page, github }) => {
+  const answer = github.fail({ kind: 'hang' }, { match: WRITE });
+  github.fail({ kind: 'status', status: 422 }, { match: WRITE });
+  await app.openPull(github, github.pull({}));
+  await action(page, 'Approve').tap();
+  await expect.poll(() => writesTo(github)).toHaveLength(1);
+  await button(page, 'Back').tap();
+  await expect(actionBar(page)).toBeHidden();
+  answer();
+  await expect(shown(page, 'Sending to harbor/dispatch #1 failed: The server refused')).toBeVisible();
+});

@@ -4,6 +4,7 @@ export const failure: Catalog<'de'>['failure'] = {
   unreachable: 'Der Server antwortet nicht. Prüfe Netzwerk oder VPN und die Adresse.',
   offlineSince: 'Offline · Stand {{time}}',
   hostUnreachable: '{{host}} antwortet nicht.',
+  notSent: 'Senden an {{pull}} fehlgeschlagen: {{reason}}',
   certificate: 'Zertifikat wird nicht vertraut',
   certificateDetail:
     'Installiere das Zertifikat der ausstellenden CA auf diesem Gerät. iOS: Datei öffnen, Profil installieren und unter Einstellungen › Allgemein › Info › Zertifikats-Vertrauenseinstellungen aktivieren. Android: Einstellungen › Sicherheit › Verschlüsselung und Anmeldedaten › Zertifikat installieren.',

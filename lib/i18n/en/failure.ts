@@ -2,6 +2,7 @@ export const failure = {
   unreachable: 'The server did not answer. Check your network or VPN, and the address.',
   offlineSince: 'Offline · updated {{time}}',
   hostUnreachable: '{{host}} did not answer.',
+  notSent: 'Sending to {{pull}} failed: {{reason}}',
   certificate: 'Certificate not trusted',
   certificateDetail:
     'Install the CA certificate that signed it on this phone. iOS: open the file, install the profile, then turn it on in Settings › General › About › Certificate Trust Settings. Android: Settings › Security › Encryption & credentials › Install a certificate.',

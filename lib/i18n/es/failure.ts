@@ -4,6 +4,7 @@ export const failure: Catalog<'es'>['failure'] = {
   unreachable: 'El servidor no respondió. Revisa tu red o VPN y la dirección.',
   offlineSince: 'Sin conexión · actualizado: {{time}}',
   hostUnreachable: '{{host}} no respondió.',
+  notSent: 'Error al enviar a {{pull}}: {{reason}}',
   certificate: 'Certificado no confiable',
   certificateDetail:
     'Instala en este teléfono el certificado de la CA que lo firmó. iOS: abre el archivo, instala el perfil y actívalo en Ajustes › General › Información › Ajustes de confianza de certificados. Android: Ajustes › Seguridad › Cifrado y credenciales › Instalar un certificado.',

@@ -4,6 +4,7 @@ export const failure: Catalog<'fr'>['failure'] = {
   unreachable: 'Le serveur n’a pas répondu. Vérifiez votre réseau ou VPN, et l’adresse.',
   offlineSince: 'Hors ligne · mise à jour : {{time}}',
   hostUnreachable: '{{host}} n’a pas répondu.',
+  notSent: 'Échec de l’envoi à {{pull}} : {{reason}}',
   certificate: 'Certificat non approuvé',
   certificateDetail:
     'Installez sur ce téléphone le certificat de l’autorité qui l’a signé. iOS : ouvrez le fichier, installez le profil, puis activez-le dans Réglages › Général › Informations › Réglages des certificats. Android : Paramètres › Sécurité › Chiffrement et identifiants › Installer un certificat.',

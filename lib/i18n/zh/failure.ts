@@ -4,6 +4,7 @@ export const failure: Catalog<'zh'>['failure'] = {
   unreachable: '服务器没有响应。请检查网络或 VPN，以及地址是否正确。',
   offlineSince: '离线 · 更新于 {{time}}',
   hostUnreachable: '{{host}} 没有响应。',
+  notSent: '发送到 {{pull}} 失败：{{reason}}',
   certificate: '证书不受信任',
   certificateDetail:
     '请在手机上安装签发它的 CA 证书。iOS：打开文件并安装描述文件，然后在“设置 › 通用 › 关于本机 › 证书信任设置”中启用。Android：“设置 › 安全 › 加密与凭据 › 安装证书”。',

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import * as z from 'zod';
 import { cache } from '@/lib/storage/cache';
 import { createCollection } from '@/lib/storage/collection';
+import { createRecentCollection } from '@/lib/storage/recent-collection';
 import { openStorage, unsavedKeys } from '@/lib/storage/records';
 import { removeSecrets, saveSecret } from '@/lib/storage/secrets';
 import { device } from './device-store';
@@ -60,6 +61,15 @@ describe('records', () => {
     await restart();
     expect(notes.list()).toEqual(['typed text', 'more']);
   });
+});
+
+test('a bounded collection keeps the records that were saved last', () => {
+  const places = createRecentCollection('places', z.string(), 2);
+  ['a', 'b', 'a', 'c'].forEach((id, time) => {
+    vi.spyOn(Date, 'now').mockReturnValueOnce(time);
+    places.set(id, id);
+  });
+  expect(['a', 'b', 'c'].map(places.get)).toEqual(['a', undefined, 'c']);
 });
 
 describe('cache', () => {
