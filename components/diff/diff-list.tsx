@@ -1,14 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, Platform, useWindowDimensions } from 'react-native';
 import { holds, keyOf, pointAt, type Note, type Row } from '@/lib/diff/rows';
 import type { LinePoint } from '@/lib/model/diff';
 import { COLUMN_WIDTH, GUTTER_PADDING } from './code-styles';
+import { ShortList, type ListHandle } from './short-list';
 import { useCodeWidth } from './use-code-width';
 
 /** 8,192 pixels at 3×, the widest texture that a phone is sure to draw. A longer line wraps there. */
 const MAX_WIDTH = 2700;
 const ROWS_ABOVE_TARGET = 2;
+const MOST_ROWS_UNWINDOWED = 80;
+const FILL = { flex: 1 };
 /** Leaves the last lines clear of the selection bar. */
 const CONTENT = { paddingBottom: 72 };
 /** The default of two suits cards. With rows this low it would take many layout passes to fill a screen. */
@@ -30,24 +33,29 @@ interface Props<N extends Note> {
 export function DiffList<N extends Note>({ rows, renderRow, columns, target, layout }: Props<N>) {
   const { width } = useCodeWidth();
   const { fontScale } = useWindowDimensions();
-  const list = useRef<FlashListRef<Row<N>>>(null);
+  const list = useRef<ListHandle>(null);
   const topLine = useRef<LinePoint | null>(null);
   const [scrollX] = useState(() => new Animated.Value(0));
 
   const indexOf = (point: LinePoint, lead: number) =>
     Math.max(rows.findIndex((row) => holds(row, point)) - lead, 0);
-  const [first] = useState(() => ({
-    target,
-    index: target ? indexOf(target, ROWS_ABOVE_TARGET) : undefined,
-  }));
-  const scrollTo = useEffectEvent((point: LinePoint | null, lead: number) => {
-    if (point) void list.current?.scrollToIndex({ index: indexOf(point, lead), animated: false });
+  const [first] = useState(() => {
+    const isShort = rows.length <= MOST_ROWS_UNWINDOWED;
+    return { isShort, ...(target && !isShort && { target, index: indexOf(target, ROWS_ABOVE_TARGET) }) };
   });
-  useLayoutEffect(() => scrollTo(topLine.current, 0), [layout, width, columns]);
-  useLayoutEffect(
-    () => scrollTo(target === first.target ? null : target, ROWS_ABOVE_TARGET),
-    [target, first],
-  );
+  const [isWindowed, setWindowed] = useState(!first.isShort);
+  // A new comment must not swap the list, which may hold an open reply sheet. Only more code does.
+  if (!isWindowed && rows.filter(({ type }) => type !== 'note').length > MOST_ROWS_UNWINDOWED)
+    setWindowed(true);
+
+  function scrollTo(point: LinePoint | null, lead: number) {
+    if (point) list.current?.scrollToIndex({ index: indexOf(point, lead), animated: false });
+  }
+  const keepTopLine = () => scrollTo(topLine.current, 0);
+  const onLayoutChange = useEffectEvent(keepTopLine);
+  const onTarget = useEffectEvent(() => scrollTo(target === first.target ? null : target, ROWS_ABOVE_TARGET));
+  useLayoutEffect(() => onLayoutChange(), [layout, width, columns]);
+  useLayoutEffect(() => onTarget(), [target]);
 
   const wanted = ((columns ?? 0) + 1) * COLUMN_WIDTH * fontScale + 2 * GUTTER_PADDING;
   const scrollsSideways = wanted > width;
@@ -63,6 +71,19 @@ export function DiffList<N extends Note>({ rows, renderRow, columns, target, lay
       ),
     [renderRow, scrollsSideways, scrollX, width],
   );
+  const common = {
+    ref: useCallback((handle: ListHandle | null) => void (list.current = handle), []),
+    data: rows,
+    renderItem,
+    keyExtractor: keyOf,
+    contentContainerStyle: CONTENT,
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    onScroll() {
+      const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
+      topLine.current = row ? pointAt(row) : null;
+    },
+  } as const;
 
   return (
     <Animated.ScrollView
@@ -77,22 +98,17 @@ export function DiffList<N extends Note>({ rows, renderRow, columns, target, lay
         useNativeDriver: Platform.OS !== 'web',
       })}
     >
-      <FlashList
-        ref={list}
-        data={rows}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        initialScrollIndex={first.index}
-        overrideProps={FIRST_BATCH}
-        contentContainerStyle={CONTENT}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        onScroll={() => {
-          const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
-          topLine.current = row ? pointAt(row) : null;
-        }}
-      />
+      {isWindowed ? (
+        <FlashList
+          {...common}
+          getItemType={typeOf}
+          initialScrollIndex={first.index}
+          overrideProps={FIRST_BATCH}
+          onLoad={() => first.isShort && keepTopLine()}
+        />
+      ) : (
+        <ShortList {...common} style={FILL} isEager={target !== null} />
+      )}
     </Animated.ScrollView>
   );
 }

@@ -41,7 +41,7 @@ export function DraftCard({ pull, draft, range, onShow }: Props) {
         </>
       )}
       <View className="flex-row flex-wrap items-center justify-end pl-3.5 pr-1.5">
-        <View className="min-h-11 shrink grow flex-row flex-wrap content-center items-center gap-2">
+        <View className="min-h-11 max-w-full grow flex-row flex-wrap content-center items-center gap-2">
           <Text face="semibold">{t('common.you')}</Text>
           {!range ? (
             <Tag tone="danger" label={t('diff.draft.stranded')} />
@@ -56,7 +56,7 @@ export function DraftCard({ pull, draft, range, onShow }: Props) {
       </View>
       {isDiscarding && (
         <View className="mb-3 flex-row flex-wrap items-center justify-end gap-2 bg-danger-soft px-3.5 py-2">
-          <Text role="alert" size="detail" face="semibold" color="danger" className="shrink grow">
+          <Text role="alert" size="detail" face="semibold" color="danger" className="max-w-full grow">
             {t('diff.draft.confirmDiscard')}
           </Text>
           <Button isSmall label={t('diff.draft.keep')} onPress={() => setDiscarding(false)} />

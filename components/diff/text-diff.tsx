@@ -117,7 +117,13 @@ export function TextDiff(props: FileProps) {
 
   const selected = rangeOf(file.path, selection.lines);
   const list = (
-    <View collapsable={false} className="flex-1" onStartShouldSetResponderCapture={selection.beginTouch}>
+    <View
+      collapsable={false}
+      className="flex-1"
+      onStartShouldSetResponderCapture={selection.finger.land}
+      onTouchEnd={selection.finger.lift}
+      onTouchCancel={selection.finger.lift}
+    >
       <DiffList
         rows={rows}
         renderRow={renderRow}

@@ -1,5 +1,6 @@
 import { impactAsync } from 'expo-haptics';
 import { useLayoutEffect, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
 import type { DiffLine } from '@/lib/diff/patch';
@@ -32,12 +33,25 @@ function createSelection() {
       else store.setState({ lines: section.slice(Math.min(from, index), Math.max(from, index) + 1) });
     },
   };
-  function commentOnHeldLine() {
-    if (!touched) return;
-    wasHeld = true;
-    void impactAsync().catch(() => undefined);
-    actions.comment(touched);
-  }
+  const finger = {
+    /** Runs before a line hears of a touch, so that holding a card does not comment on the line touched last. */
+    land() {
+      touched = undefined;
+      wasHeld = false;
+      return false;
+    },
+    hold() {
+      if (!touched) return;
+      wasHeld = true;
+      void impactAsync().catch(() => undefined);
+      actions.comment(touched);
+    },
+    /** A browser would follow the hold with a click, on the backdrop of the composer that it has just opened. */
+    lift(event: GestureResponderEvent) {
+      if (wasHeld && event.cancelable) event.preventDefault();
+      wasHeld = false;
+    },
+  };
 
   return {
     store,
@@ -45,18 +59,13 @@ function createSelection() {
     submit,
     clear,
     listen: (listener?: OnComment) => void (onComment = listener),
-    /** Runs before a line hears of a touch, so that holding a card does not comment on the line touched last. */
-    beginTouch() {
-      touched = undefined;
-      wasHeld = false;
-      return false;
-    },
+    finger,
     /** One gesture serves the whole list. Lines only say which of them is under the finger. */
     longPress: Gesture.LongPress()
       .minDuration(LONG_PRESS_MS)
       .runOnJS(true)
-      // The worklet compiler copies the variables that a gesture's own callback reads, so it only calls out.
-      .onStart(() => commentOnHeldLine()),
+      // Babel would make a worklet of a callback written here, with frozen copies of the variables above.
+      .onStart(finger.hold),
   };
 }
 

@@ -12,11 +12,9 @@ let isScheduled = false;
 function runSlice(): void {
   isScheduled = false;
   const end = performance.now() + SLICE_MS;
-  startTransition(() => {
-    for (const job of jobs) {
-      while (jobs.has(job) && performance.now() < end) if (job()) jobs.delete(job);
-    }
-  });
+  for (const job of jobs) {
+    while (jobs.has(job) && performance.now() < end) if (job()) jobs.delete(job);
+  }
   schedule();
 }
 
@@ -38,7 +36,7 @@ export function useSpans(line: CodeLine, index: number, painter: Painter): Span[
       const spans = painter(index);
       if (!spans) return false;
       painted.set(line, { painter, spans });
-      setLatest({ line, spans });
+      startTransition(() => setLatest({ line, spans }));
       return true;
     };
     jobs.add(job);

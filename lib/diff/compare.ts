@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff';
+import { provideMessageChannel } from './message-channel';
 import { CONTEXT, countChanges } from './patch';
 
 /** The search costs the square of this. Lines that only one side has are not counted. */
@@ -96,6 +97,7 @@ function patchOf(before: string[], after: string[], matches: Match[]): string {
 
 /** Diffs two versions of a file on the device. The patch is null when they are the same. */
 export async function diffTexts(oldText: string, newText: string) {
+  provideMessageChannel();
   const [before, after] = [linesOf(oldText), linesOf(newText)];
   const search = searchOf(before, after);
   const matches = search.quickly() ?? (await search.inSlices()) ?? matchEnds(before, after);
