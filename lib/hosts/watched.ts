@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { failureOf, isRefusal } from '../http/failure';
 import { repoName, repoRefSchema, type RepoRef } from '../model/host';
 import type { PullPage, PullSummary } from '../model/pull';
+import { newestFirst } from '../model/queue';
 import type { ClientParts, HostClient } from './client';
 import { recall, remember } from './memory';
 
