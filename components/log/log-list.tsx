@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { foldAt, groupTitledBy, type LogDocument, type StepFold } from '@/lib/logs/document';
-import { rowIndexOf, type LogRow } from '@/lib/logs/rows';
+import { lineOfRow, rowIndexOf, type LogRow } from '@/lib/logs/rows';
 import { LogLine } from './log-line';
 import { metricsOf, rowAbove, unwrappedWidth } from './log-metrics';
 import { StepRow } from './step-row';
-import type { Jump, LogPlace } from './use-log-place';
+import { PLACES, type Jump, type LogPlace } from './use-log-place';
 import { WholeLineSheet } from './whole-line-sheet';
 
 /** FlashList keeps returning to its first row for 100 ms. */
@@ -37,7 +37,7 @@ function isInView(list: FlashListRef<LogRow>, index: number): boolean {
 
 export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTopStep }: Props) {
   const { t } = useTranslation();
-  const { rows, open, jump } = place;
+  const { rows, open, selected, jump } = place;
   const list = useRef<FlashListRef<LogRow>>(null);
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -64,27 +64,48 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
   }));
   const [loadedKey, setLoadedKey] = useState<number>();
 
-  function noteTopStep() {
+  /** What the reader is looking at: the selected line while it is in view, or else the top one. */
+  const looked = useRef(jump);
+
+  function notePlace() {
     const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
     onTopStep(typeof row === 'number' ? foldAt(log.steps, row) : undefined);
+    looked.current =
+      list.current && selected !== null && isInView(list.current, rowIndexOf(rows, selected))
+        ? { line: selected, place: PLACES.middle }
+        : { line: lineOfRow(row ?? 0), place: 0 };
+  }
+
+  function mountAt(to: Jump) {
+    const listHeight = list.current?.getWindowSize().height ?? 0;
+    setMount({ key: mount.key + 1, firstRow: firstRowFor(to, listHeight), jump: to });
   }
 
   const follow = useEffectEvent(() => {
     if (!list.current || jump === mount.jump) return;
-    if (isInView(list.current, rowIndexOf(rows, jump.line))) return noteTopStep();
-    setMount({ key: mount.key + 1, firstRow: firstRowFor(jump, list.current.getWindowSize().height), jump });
+    if (isInView(list.current, rowIndexOf(rows, jump.line))) return notePlace();
+    mountAt(jump);
   });
   useEffect(() => {
     const timer = setTimeout(follow);
     return () => clearTimeout(timer);
   }, [jump]);
 
+  // These change the height of every row.
+  const keepPlace = useEffectEvent(() =>
+    loadedKey === undefined ? undefined : setTimeout(mountAt, 0, looked.current),
+  );
+  useEffect(() => {
+    const timer = keepPlace();
+    return () => clearTimeout(timer);
+  }, [wraps, showsTime, width]);
+
   const mendEstimate = useEffectEvent(() => {
-    const index = rowIndexOf(rows, jump.line);
+    const index = rowIndexOf(rows, mount.jump.line);
     if (list.current && !isInView(list.current, index)) {
-      void list.current.scrollToIndex({ index, viewPosition: jump.place });
+      void list.current.scrollToIndex({ index, viewPosition: mount.jump.place });
     }
-    noteTopStep();
+    notePlace();
   });
   useEffect(() => {
     if (loadedKey !== mount.key) return undefined;
@@ -104,7 +125,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
         showsTime={showsTime}
         query={query}
         isError={errors.has(row)}
-        isSelected={row === place.selected}
+        isSelected={row === selected}
         isOpen={group && open.has(group)}
         onSelect={place.select}
         onToggle={place.toggleFold}
@@ -132,7 +153,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
           initialScrollIndex={mount.firstRow}
           keyboardShouldPersistTaps="handled"
           onLoad={() => setLoadedKey(mount.key)}
-          onScroll={noteTopStep}
+          onScroll={notePlace}
         />
       </ScrollView>
       {wholeLine !== null && <WholeLineSheet log={log} line={wholeLine} onClose={() => setWholeLine(null)} />}
