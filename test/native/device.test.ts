@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/lib/device/services';
+import { diffTexts } from '@/lib/diff/compare';
 import { createHttpEdge } from '@/lib/http/edge';
 import { i18n } from '@/lib/i18n/i18n';
 import { addFakeHost, internet } from './support/native-fetch';
@@ -160,6 +161,12 @@ describe('notifications', () => {
     unsubscribe();
     expect(listener.mock.calls).toEqual([[{ number: 1 }], [{ number: 2 }]]);
   });
+});
+
+it('compares two files with too many edits for one step', async () => {
+  const lines = Array.from({ length: 150 }, (_, index) => `line ${index}\n`);
+  const change = await diffTexts(lines.join(''), lines.reverse().join(''));
+  expect(change).toMatchObject({ additions: 149, deletions: 149 });
 });
 
 it.each([

@@ -1,5 +1,6 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { Platform, Share } from 'react-native';
 import {
@@ -14,7 +15,8 @@ import {
   type,
 } from '../support/app';
 import { addFakeHost, internet } from '../support/native-fetch';
-import { DEVICE_TOKEN, keychain } from '../support/system';
+import { hold } from '../support/phone';
+import { DEVICE_TOKEN, keychain, notifications } from '../support/system';
 
 const EVERY_BLOCK = `## Plan
 Some **bold**, _slanted_, ~~struck~~ and \`coded\` words, a [link](https://example.test) &amp; :tada: for @wren.
@@ -130,6 +132,31 @@ describe('every screen and sheet', () => {
     expect(pull.reviews).toMatchObject([{ state: 'changes_requested', body: 'Add a limit' }]);
   });
 
+  it('files: the picker, the view options, hidden lines and a picture', async () => {
+    const fake = addFakeHost('github');
+    const lines = Array.from({ length: 12 }, (_, index) => `step(${index + 1});\n`).join('');
+    const pull = fake.pull({
+      before: { 'code.ts': `${lines}stop();\n` },
+      files: { 'code.ts': `${lines}finish();\n`, 'logo.png': Uint8Array.of(137, 80, 78, 71, 0, 255) },
+    });
+    await openPull(fake, pull);
+    await tap(/^Files/, 'tab');
+    await tap('Show 9 lines above');
+    await labelled('Line 1: step(1);');
+    await tap(/view options/);
+    await tap('Wrap long lines', 'switch');
+    await dismissSheet();
+    hold('sideways');
+    await tap('Side by side', 'switch');
+    await tap('Viewed', 'checkbox');
+    await tap(/choose a file/);
+    await see('1 of 2 viewed');
+    await type('Search files', 'logo');
+    await tap(/^logo.png/);
+    await see('After');
+    expect(screen.UNSAFE_getAllByType(Image).at(-1)?.props.source.uri).toBe('data:image/png;base64,iVBORwD/');
+  });
+
   it('checks and the log', async () => {
     const fake = addFakeHost('github');
     const pull = fake.pull({});
@@ -182,6 +209,9 @@ describe('every screen and sheet', () => {
     await tap('Save');
     await see(/^Registered/);
     await tap('Language');
+    await tap('Deutsch', 'radio');
+    await see('Einstellungen');
+    await tap('Sprache');
     await tap('English', 'radio');
     await tap('Delete all data');
     await see('Delete all data?');
@@ -194,6 +224,31 @@ describe('every screen and sheet', () => {
       { method: 'DELETE', body },
     ]);
     await waitFor(() => expect(keychain.size).toBe(0));
+  });
+
+  it('the host form: a field’s error, and the question before plain HTTP', async () => {
+    await launch();
+    await tap('Add a host');
+    await type('Base URL', '');
+    await tap('Save');
+    await see('Enter the server’s address.');
+    await type('Base URL', 'http://git。example。test');
+    await type('Access token (optional)', 'typed');
+    await tap('Test');
+    await see('Send the token unencrypted?');
+    await tap('Cancel');
+    expect(internet.sent).toEqual([]);
+  });
+
+  it('a crash, and the retry after it', async () => {
+    const report = jest.spyOn(console, 'error').mockImplementation(() => {});
+    notifications.getLastNotificationResponse.mockImplementationOnce(() => {
+      throw new Error('The module failed.');
+    });
+    await launch();
+    await see('This screen could not be drawn').finally(() => report.mockRestore());
+    await tap('Retry');
+    await control('Add a host');
   });
 
   it('an address with no screen', async () => {

@@ -31,7 +31,7 @@ async function openSample() {
   const pull = fake.pull({});
   await openPull(fake, pull);
   await control('Approve');
-  return { fake, pull };
+  return fake;
 }
 
 describe('at start', () => {
@@ -88,15 +88,13 @@ describe('refreshing', () => {
     await control(/^Came meanwhile/).finally(() => clock.mockRestore());
   });
 
-  it('disables writes in airplane mode, and says why on a tap', async () => {
-    const { pull } = await openSample();
+  it('disables writes in airplane mode, and tells a screen reader why', async () => {
+    await openSample();
     setNetwork({ isConnected: false });
     const approve = screen.getByRole('button', { name: 'Approve', disabled: true });
-    fireEvent.press(approve);
-    await see('Offline');
+    expect(approve).toHaveProp('accessibilityHint', 'Offline');
     setNetwork({ isConnected: true });
     await control('Approve');
-    expect(pull.reviews).toEqual([]);
   });
 });
 
@@ -115,7 +113,7 @@ describe('links and notifications', () => {
   });
 
   it('puts a sheet aside for a tapped notification, and brings it back with its text', async () => {
-    const { fake } = await openSample();
+    const fake = await openSample();
     await tap('Request changes');
     await type('Summary', 'Half a thought');
     const { ref } = fake.pull({ title: 'Urgent', body: 'Look at me' });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import type { ReactTestInstance } from 'react-test-renderer';
 import type { FakeHost } from '@/dev/fakes/host';
 import { createDeviceServices } from '@/lib/device/services';
 import { createRuntime, RuntimeContext, type Runtime } from '@/lib/queries/runtime';
@@ -51,24 +52,41 @@ export function front() {
   return sheet ? within(sheet) : screen;
 }
 
-/** Waits for an element, and holds everything that is drawn by then to the rules of a phone. */
-async function reach<T>(get: () => T): Promise<T> {
-  const found = await waitFor(get);
-  expect(nativeFaults()).toEqual([]);
-  return found;
+/**
+ * Waits for an element, and holds everything that is drawn by then to the rules of a phone. `then` runs in
+ * the same turn, before a reply can replace the element.
+ */
+async function reach(get: () => ReactTestInstance, then?: (element: ReactTestInstance) => void) {
+  const { element, faults } = await waitFor(() => {
+    const found = { element: get(), faults: nativeFaults() };
+    then?.(found.element);
+    return found;
+  });
+  expect(faults).toEqual([]);
+  return element;
 }
+
+const enabled = (name: Name, role: Role = 'button') =>
+  front().getByRole(role, { name, disabled: false, busy: false });
 
 export const see = (text: Name) => reach(() => front().getAllByText(text)[0]!);
 export const labelled = (label: Name) => reach(() => front().getByLabelText(label));
-export const control = (name: Name, role: Role = 'button') =>
-  reach(() => front().getByRole(role, { name, disabled: false, busy: false }));
+export const control = (name: Name, role?: Role) => reach(() => enabled(name, role));
+export const tap = (name: Name, role?: Role) => reach(() => enabled(name, role), fireEvent.press);
 
-export const tap = async (name: Name, role?: Role) => fireEvent.press(await control(name, role));
-
-export async function type(label: string, text: string): Promise<void> {
-  const isBox = ({ type }: { type: unknown }) => type === 'TextInput';
-  fireEvent.changeText((await reach(() => front().getAllByLabelText(label))).find(isBox)!, text);
+function textBox(label: string) {
+  const box = front()
+    .getAllByLabelText(label)
+    .find(({ props }) => props.onChangeText);
+  if (!box) throw new Error(`No text box has the label "${label}".`);
+  return box;
 }
+
+export const type = (label: string, text: string) =>
+  reach(
+    () => textBox(label),
+    (box) => fireEvent.changeText(box, text),
+  );
 
 export const sheetsToClose = () => waitFor(() => expect(openSheets().length).toBe(0));
 

@@ -23,6 +23,16 @@ function styleFaults({ props }: NativeView): string[] {
   return [...unknown, ...variants].map((name) => `The style "${name}" has no effect on a phone.`);
 }
 
+/** Yoga gives a basis of 0 to a row's only flexible child when it both grows and shrinks. */
+function wrapFaults({ props, children }: NativeView): string[] {
+  if (StyleSheet.flatten(props.style)?.flexWrap !== 'wrap' || !children?.[1]) return [];
+  const [only, ...others] = children
+    .map((child) => StyleSheet.flatten((child as NativeView).props?.style) ?? {})
+    .filter(({ flex, flexGrow, flexShrink }) => flex || flexGrow || flexShrink);
+  const losesBasis = only?.flexGrow && only.flexShrink && only.flexBasis !== '0%' && !only.minWidth;
+  return losesBasis && others.length === 0 ? [`A row does not wrap around ${JSON.stringify(only)}.`] : [];
+}
+
 /** `around` goes from the root inwards. */
 function placementFaults({ type, props }: NativeView, around: NativeView[]): string[] {
   const name = props['aria-label'] ?? props.accessibilityLabel ?? type;
@@ -49,6 +59,7 @@ export function nativeFaults(): string[] {
     return [
       ...(isOuterSheet && ++outerSheets > 1 ? ['iOS presents only one of two sibling sheets.'] : []),
       ...styleFaults(node),
+      ...wrapFaults(node),
       ...placementFaults(node, around),
       ...(node.children ?? []).flatMap((child) => faultsOf(child, [...around, node])),
     ];

@@ -1,6 +1,9 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Linking, RefreshControl } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { keyboard } from './system';
 
 export const POSTURES = {
@@ -38,6 +41,17 @@ export function openUrl(url: string): void {
 export function pressBack(): void {
   const dialog = nativeViews('Modal').at(-1);
   act(() => void (dialog ? dialog.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
+}
+
+export function longPress(element: ReactTestInstance): void {
+  fireEvent(element, 'pressIn');
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+  act(() =>
+    fireGestureHandler(
+      gesture,
+      [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state })),
+    ),
+  );
 }
 
 export const refreshControl = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!;

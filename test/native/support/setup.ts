@@ -23,6 +23,7 @@ jest.mock('expo-notifications', () => jest.requireActual('./system').notificatio
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
+  impactAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
