@@ -80,5 +80,8 @@ class NativeRequest {
   }
 }
 
-/** Stands in for the Swift and Kotlin half of `expo/fetch`. Its JavaScript half is the real one. */
+/**
+ * Stands in for the Swift and Kotlin half of `expo/fetch`, whose real JavaScript half imports it.
+ * @public
+ */
 export const ExpoFetchModule = { NativeRequest, NativeResponse };
