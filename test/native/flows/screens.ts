@@ -242,7 +242,7 @@ describe('every screen and sheet', () => {
 
   it('a crash, and the retry after it', async () => {
     const report = jest.spyOn(console, 'error').mockImplementation(() => {});
-    notifications.getLastNotificationResponse.mockImplementationOnce(() => {
+    notifications.addNotificationResponseReceivedListener.mockImplementationOnce(() => {
       throw new Error('The module failed.');
     });
     await launch();

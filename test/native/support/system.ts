@@ -36,7 +36,7 @@ export const notifications = {
   getLastNotificationResponse: jest.fn((): object | null => null),
   clearLastNotificationResponse: jest.fn(),
   addPushTokenListener: pushTokens.addListener,
-  addNotificationResponseReceivedListener: pushTaps.addListener,
+  addNotificationResponseReceivedListener: jest.fn(pushTaps.addListener),
 };
 
 export const tapOnPush = (data: object) => ({
