@@ -6,10 +6,10 @@ import { mergeRulesSchema, type MergeRules } from '../model/merge';
 import { pullRequestSchema, refOf, type PullRef, type PullRequest } from '../model/pull';
 import { reviewsSchema, type Reviews } from '../model/review';
 import { threadItemSchema, type ThreadItem } from '../model/thread';
-import { hostQuery, useHostQuery, type HostQueryOptions, type HostRead } from './host-query';
+import { useHostQuery, type HostQueryOptions, type HostRead } from './host-query';
 import { keys } from './keys';
 import { refresh } from './refresh';
-import { useRuntime, type Runtime } from './runtime';
+import { useRuntime } from './runtime';
 
 const CHECKS_POLL_MS = 10_000;
 /** A head's diff changes only in the rare case that its base takes in some of its commits. */
@@ -63,10 +63,6 @@ export const filesRead = (pull: PullRequest): HostRead<FileDiff[]> => ({
     throw new HostError({ kind: 'headMoved', message: '' });
   },
 });
-
-/** Asks the host now, whatever memory holds. */
-export const readAnew = <T>(runtime: Runtime, hostRead: HostRead<T>): Promise<T> =>
-  runtime.queryClient.fetchQuery({ ...hostQuery(runtime, hostRead), staleTime: 0 });
 
 export const useReviews = (ref: PullRef) => useHostQuery(reviewsRead(ref));
 export const useThread = (ref: PullRef) => useHostQuery(threadRead(ref));

@@ -5,9 +5,8 @@ import type { HostClient } from '../hosts/client';
 import { failureOf, type Failure } from '../http/failure';
 import { pullKey, type PullRef } from '../model/pull';
 import { unanswered } from '../storage/unanswered';
-import { hostQuery, type HostRead } from './host-query';
+import type { HostRead } from './host-query';
 import { keys } from './keys';
-import { readAnew } from './pull-reads';
 import { refresh } from './refresh';
 import { useRuntime, type Runtime } from './runtime';
 
@@ -33,15 +32,17 @@ async function sendOnce<Input, Evidence>(
   write: Write<Input, Evidence>,
   input: Input,
 ) {
-  const { host, client, isClosed } = runtime.connections.of(ref.hostId);
+  const connection = runtime.connections.of(ref.hostId);
+  const { host, client, isClosed } = connection;
   const id = `${pullKey(ref)}/${write.name}`;
   const content = JSON.stringify(input);
   const earlier = unanswered.get(id);
   const isRetry = earlier?.content === content;
 
-  const evidence = await (isRetry
-    ? readAnew(runtime, write.evidence)
-    : runtime.queryClient.ensureQueryData(hostQuery(runtime, write.evidence)));
+  const shown = isRetry ? undefined : runtime.queryClient.getQueryData<Evidence>(write.evidence.key);
+  // Not read through its query, which is cancelled when the screen closes and then gives its old answer.
+  const { signal } = new AbortController();
+  const evidence = shown ?? (await write.evidence.read(client(), { connection, signal, runtime }));
   const traces = write.traces(evidence, input, host.login);
   if (!isRetry || traces.every((trace) => earlier.before.includes(trace))) {
     // Stored first, so that a retry after a crash also reads before it sends.

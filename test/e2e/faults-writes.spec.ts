@@ -81,6 +81,24 @@ test('fault 4: a write made anew is not taken for the retry of a lost one', asyn
   await expect.poll(() => pull.comments).toHaveLength(2);
 });
 
+test('fault 4: leaving the screen during a retry sends nothing twice', async ({ app, page, github }) => {
+  const pull = github.pull({});
+  pull.comment('wren', 'Ready now');
+  await app.openPull(github, pull);
+  await expect(shown(page, 'Ready now')).toBeVisible();
+  const answer = github.fail({ kind: 'hang' }, { match: '/timeline' });
+  github.fail({ kind: 'dropAfterWrite' }, { match: WRITE, times: 1 });
+  await textbox(page, 'Add a comment').fill('Said once');
+  await button(page, 'Send').tap();
+  await expect(shown(page, 'The server did not answer')).toBeVisible();
+  await button(page, 'Send').tap();
+  await button(page, 'Back').tap();
+  await expect(textbox(page, 'Add a comment')).toHaveCount(0);
+  answer();
+  await expect.poll(async () => Object.keys(await app.storage()).join()).not.toContain('drafts/');
+  expect(writesTo(github)).toHaveLength(1);
+});
+
 test('fault 4: a double tap sends once', async ({ app, page, github }) => {
   const pull = github.pull({});
   await app.openPull(github, pull);
