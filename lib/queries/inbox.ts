@@ -45,6 +45,8 @@ export function useInbox(hosts: Host[], showsOpen: boolean) {
   const watchedPulls = Array.from({ length: watched.depth }, (_, round) =>
     newestFirst(watched.pages.flatMap(({ index, result }) => (index === round && result.data?.pulls) || [])),
   ).flat();
+  // Behind another queue these pages are not refreshed, so they must not keep a row in it.
+  const isTrusted = (pull: PullSummary) => showsOpen || !(pull.isMine || pull.reviewRequestedMe);
 
   const loads = hosts.map((host, at): HostLoad => {
     const own = involved.results[at];
@@ -61,7 +63,7 @@ export function useInbox(hosts: Host[], showsOpen: boolean) {
   });
 
   return {
-    pulls: distinct([...involved.pulls, ...watchedPulls]),
+    pulls: distinct([...involved.pulls, ...watchedPulls.filter(isTrusted)]),
     loads,
     hasMore: watched.hasMore,
     isOpenComplete: !watched.hasMore && watched.pages.every(({ result }) => result.data),

@@ -19,9 +19,10 @@ const settledHere = new Set<string>();
 
 async function confirmRow(client: HostClient, row: PullSummary, login: string | null): Promise<PullSummary> {
   const [pull, reviews] = await Promise.all([client.getPull(refOf(row)), client.listReviews(row)]);
-  const { verdict, isRequested } = myReviewOf(pull, reviews, login);
+  const { verdict, isRequested, isOutdated } = myReviewOf(pull, reviews, login);
+  // Only the search knows of a request to my team, so it is believed again after a push.
   const reviewRequestedMe =
-    row.reviewRequestedMe && (isRequested || verdict === 'none' || verdict === 'commented');
+    row.reviewRequestedMe && (isRequested || isOutdated || verdict === 'none' || verdict === 'commented');
   if (pull.state === row.state && reviewRequestedMe === row.reviewRequestedMe)
     settledHere.delete(pullKey(row));
   return { ...row, state: pull.state, reviewRequestedMe, reviewedByMe: verdict !== 'none' };

@@ -89,6 +89,31 @@ test('queues, the host filter and search narrow the inbox', async ({ app, page, 
   await expect(shown(page, 'Nothing waiting')).toBeVisible();
 });
 
+test('a row that Open once listed leaves the other queues with a refresh', async ({ app, page, github }) => {
+  const pull = github.pull({ title: 'Closed elsewhere' });
+  github.pull({ title: 'Only watched', reviewers: [] });
+  await app.launch([github]);
+  await tab(page, 'Open').tap();
+  await expect(row(page, 'Only watched')).toBeVisible();
+  await tab(page, 'Needs review').tap();
+  pull.close();
+  await button(page, 'Refresh').tap();
+  await expect(shown(page, 'Nothing waiting')).toBeVisible();
+});
+
+test('a refresh that reorders the pages of Open loses no row', async ({ app, page, github }) => {
+  const open = (at) => github.pull({ repo: `harbor/part-${at}`, reviewers: [], files: { 'a.txt': 'a' } });
+  for (let at = 0; at < 15; at++) open(at);
+  await app.launch([github]);
+  await tab(page, 'Open').tap();
+  await expect(tab(page, 'Open')).toHaveText('Open 14+');
+  await button(page, 'Load more').dispatchEvent('click');
+  await expect(tab(page, 'Open')).toHaveText('Open 15');
+  open(15);
+  await button(page, 'Refresh').tap();
+  await expect(tab(page, 'Open')).toHaveText('Open 16');
+});
+
 test('acceptance 12: offline, cached rows show and Approve is disabled', async ({ app, page, github }) => {
   const pull = github.pull({ title: 'Cached one' });
   await app.launch([github]);
