@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Screen } from '@/components/ui/screen';
 import { LargeTitle } from '@/components/ui/title-bar';
+import { wipeCount } from '@/lib/queries/host-admin';
 import { useHost } from '@/lib/storage/hosts';
 import { hostedRepoKey, type HostedRepo } from '@/lib/storage/recent-repos';
 import { RecentRepos } from './recent-repos';
@@ -10,7 +12,7 @@ import { RepoForm } from './repo-form';
 import { RepoPulls } from './repo-pulls';
 import { useRepoForm } from './use-repo-form';
 
-export function BrowseScreen() {
+function RepoBrowser() {
   const { t } = useTranslation();
   const [repo, setRepo] = useState<HostedRepo | null>(null);
   const host = useHost(repo?.hostId ?? '');
@@ -32,4 +34,8 @@ export function BrowseScreen() {
       {isListing && <RepoPulls key={hostedRepoKey(repo)} host={host} repo={repo} />}
     </Screen>
   );
+}
+
+export function BrowseScreen() {
+  return <RepoBrowser key={useStore(wipeCount)} />;
 }

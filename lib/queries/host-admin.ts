@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import type { Identity } from '../hosts/client';
 import { drivers } from '../hosts/drivers';
 import type { HostForm } from '../hosts/host-form';
@@ -84,8 +85,12 @@ export async function deleteHost(
   await mustStore(removal);
 }
 
+/** How often all data was deleted. A screen that stays mounted starts anew, or it would store its data again. */
+export const wipeCount = createStore(() => 0);
+
 export async function deleteAllData({ services, connections, queryClient }: Runtime): Promise<void> {
   const removal = removeRecords(() => true);
+  wipeCount.setState((count) => count + 1);
   connections.closeAll();
   queryClient.removeQueries();
   await removeSecrets(services.keychain, 'all');

@@ -123,6 +123,20 @@ test('fault 10: deleting leaves nothing behind, even with requests in flight', a
   expect(await everything()).toBe('[{},{}]');
 });
 
+test('fault 10: Delete all data also forgets what Browse was showing', async ({ app, page, forgejo }) => {
+  forgejo.pull({ repo: 'tidepool/reader', title: 'Public change' });
+  await app.launch([], { path: '/browse' });
+  await textbox(page, 'Repository').fill(`${forgejo.baseUrl}/tidepool/reader`);
+  await button(page, 'Show pull requests').tap();
+  await page.getByRole('checkbox', { name: 'Follow' }).tap();
+  await tab(page, 'Settings').tap();
+  await button(page, 'Delete all data').tap();
+  await button(sheet(page), 'Delete all data').tap();
+  await button(page, 'Browse public').tap();
+  await expect.soft(textbox(page, 'Repository')).toHaveValue('');
+  expect(await app.storage()).toEqual({});
+});
+
 test('fault 11: damaged records and a full store lose no host or draft', async ({ app, page, github }) => {
   github.pull({ title: 'Survivor' });
   await app.launch([github]);
