@@ -14,7 +14,7 @@ import { Notice, type NextStep } from './notice';
 
 export interface FailureProps {
   failure: Failure;
-  /** Offers "Edit host" when the token is the cause. */
+  /** Offers "Edit host" when the token or the address is the cause. */
   hostId?: string;
   /** Offers "Open in browser" when the website may do better. */
   webUrl?: string | null;
@@ -34,7 +34,7 @@ export function openInBrowser(url: string): void {
 function useNextSteps({ failure, hostId, webUrl, onRetry }: FailureProps): NextStep[] {
   const { t } = useTranslation();
   const steps: NextStep[] = [];
-  if (hostId && ['unauthorized', 'tokenLost', 'missingScope'].includes(failure.kind)) {
+  if (hostId && ['unauthorized', 'tokenLost', 'missingScope', 'moved'].includes(failure.kind)) {
     steps.push({
       label: t('common.editHost'),
       onPress: () => router.push({ pathname: '/host', params: { id: hostId } }),

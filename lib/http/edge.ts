@@ -74,8 +74,10 @@ export function createHttpEdge({ baseUrl, fetch, readSecret }: EdgeOptions): Sen
       (method === 'GET' ? REDIRECTS : WRITE_REDIRECTS).includes(reply.status)
     ) {
       const next = parseUrl(location, url);
+      const isLeaving = next.origin !== url.origin;
+      if (isLeaving && request.needsSecret) throw new HostError({ kind: 'moved', origin: next.origin });
       // What the user wrote goes to their host and nowhere else.
-      if (method === 'GET' || next.origin === url.origin) return sendTo(next, request, redirectsLeft - 1);
+      if (method === 'GET' || !isLeaving) return sendTo(next, request, redirectsLeft - 1);
     }
     throw new HostError(failureOfReply(reply, secret));
   }

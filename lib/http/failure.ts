@@ -3,6 +3,8 @@ export type Failure =
   /** `elsewhere` marks an address outside the base, such as a log store, which says nothing of the host. */
   | { kind: 'unreachable'; timedOut?: true; elsewhere?: true }
   | { kind: 'certificate'; elsewhere?: true }
+  /** The host forwards to another origin, which gets no token. */
+  | { kind: 'moved'; origin: string }
   | { kind: 'unauthorized' }
   /** The host was saved with a token that the keychain no longer has. */
   | { kind: 'tokenLost' }

@@ -14,6 +14,8 @@ export interface HttpRequest {
   body?: unknown;
   /** The rate limit that this request counts against. The default is `core`. */
   quota?: string;
+  /** The answer would be wrong without the secret, so a redirect to another origin fails as `moved`. */
+  needsSecret?: boolean;
   signal?: AbortSignal;
 }
 

@@ -9,6 +9,8 @@ export function describeFailure(failure: Failure): { title: string; detail: stri
   switch (failure.kind) {
     case 'unreachable':
       return { title: t('common.offline'), detail: t('failure.unreachable') };
+    case 'moved':
+      return { title: t('failure.moved'), detail: t('failure.movedDetail', { origin: failure.origin }) };
     case 'rateLimited':
       return {
         title: t('failure.rateLimited'),

@@ -28,7 +28,10 @@ export async function identify(parts: ClientParts): Promise<Identity> {
   if (!host.hasToken)
     return { login: null, product: await readProduct(parts), missingScopes: [], publicUrl: null };
 
-  const reading = Promise.all([readJson(parts, { url: '/user' }, userSchema), readProduct(parts)]);
+  const reading = Promise.all([
+    readJson(parts, { url: '/user', needsSecret: true }, userSchema),
+    readProduct(parts),
+  ]);
   const probes = SCOPE_PROBES.map((url) => send({ method: 'POST', url, body: {} }));
   const missingScopes = (await Promise.all([reading, ...probes].map(scopesMissedBy))).flat();
   if (missingScopes.includes('read:user'))

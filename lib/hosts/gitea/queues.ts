@@ -44,7 +44,8 @@ export async function listInvolved(
 
   function search(role: (typeof ROLES)[number]) {
     const query = { type: 'pulls', state: 'open', [role]: true, ...FULL_PAGE };
-    return readPages(parts, { url: '/repos/issues/search', query, quota: 'search' }, searchSchema, {
+    const request = { url: '/repos/issues/search', query, quota: 'search', needsSecret: true };
+    return readPages(parts, request, searchSchema, {
       pageLimit: MAX_SEARCH_PAGES,
       onPage({ rows }) {
         found.add(

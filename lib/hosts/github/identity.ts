@@ -10,7 +10,7 @@ const metaSchema = z
   .transform(() => ({ login: null }));
 
 export async function identify({ host, send }: ClientParts): Promise<Identity> {
-  const reply = await send({ url: host.hasToken ? '/user' : '/meta' });
+  const reply = await send(host.hasToken ? { url: '/user', needsSecret: true } : { url: '/meta' });
   const { login } = parseReply<Pick<Identity, 'login'>>(reply, host.hasToken ? userSchema : metaSchema);
   const version = /\d+\.\d+/.exec(reply.headers['x-github-enterprise-version'] ?? '')?.[0];
   // Only a classic token lists what it may do.

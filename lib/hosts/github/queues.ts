@@ -50,19 +50,24 @@ export async function listInvolved(
 
   function search(role: 'review-requested' | 'involves' | 'reviewed-by' | 'author') {
     const query = { q: `is:pr is:open archived:false ${role}:@me`, sort: 'updated', ...FULL_PAGE };
-    return readPages(parts, { url: '/search/issues', query, quota: 'search' }, searchSchema, {
-      pageLimit: SEARCH_CAP / FULL_PAGE.per_page,
-      onPage({ rows }) {
-        found.add(
-          rows.map((hit) => ({
-            ...basicsOf(parts.host, hit.repository_url, hit),
-            reviewRequestedMe: role === 'review-requested',
-            reviewedByMe: role === 'reviewed-by',
-          })),
-        );
-        onRows?.(found.list());
+    return readPages(
+      parts,
+      { url: '/search/issues', query, quota: 'search', needsSecret: true },
+      searchSchema,
+      {
+        pageLimit: SEARCH_CAP / FULL_PAGE.per_page,
+        onPage({ rows }) {
+          found.add(
+            rows.map((hit) => ({
+              ...basicsOf(parts.host, hit.repository_url, hit),
+              reviewRequestedMe: role === 'review-requested',
+              reviewedByMe: role === 'reviewed-by',
+            })),
+          );
+          onRows?.(found.list());
+        },
       },
-    });
+    );
   }
 
   const [requested, involved, reviewed] = await Promise.all([

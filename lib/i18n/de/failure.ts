@@ -12,6 +12,9 @@ export const failure: Catalog<'de'>['failure'] = {
   unauthorizedDetail: 'Der Server antwortet mit 401. Das Token ist falsch, abgelaufen oder widerrufen.',
   tokenLost: 'Token fehlt',
   tokenLostDetail: 'Das Token ist nicht mehr im Schlüsselbund dieses Geräts. Gib es erneut ein.',
+  moved: 'Der Server leitet weiter',
+  movedDetail:
+    'Er leitet zu {{origin}} weiter, wohin kein Token geht. Wenn das dein Server ist, gib diese Adresse ein.',
   rateLimited: 'Rate-Limit erreicht',
   rateLimitedDetail: 'Wieder frei ab {{time}}.',
   missingScope: 'Dem Token fehlt ein Scope',

@@ -10,6 +10,8 @@ export const failure = {
   unauthorizedDetail: 'The server answered 401. The token is wrong, expired or revoked.',
   tokenLost: 'Token missing',
   tokenLostDetail: 'The token is no longer in this phone’s keychain. Enter it again.',
+  moved: 'The server forwards elsewhere',
+  movedDetail: 'It forwards to {{origin}}, which gets no token. If that is your server, enter that address.',
   rateLimited: 'Rate limit reached',
   rateLimitedDetail: 'It resets at {{time}}.',
   missingScope: 'The token lacks a scope',

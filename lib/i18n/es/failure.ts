@@ -12,6 +12,9 @@ export const failure: Catalog<'es'>['failure'] = {
   unauthorizedDetail: 'El servidor respondió 401. El token es incorrecto, caducó o fue revocado.',
   tokenLost: 'Falta el token',
   tokenLostDetail: 'El token ya no está en el llavero del teléfono. Vuelve a introducirlo.',
+  moved: 'El servidor redirige a otro sitio',
+  movedDetail:
+    'Redirige a {{origin}}, que no recibe el token. Si ese es tu servidor, introduce esa dirección.',
   rateLimited: 'Límite de peticiones alcanzado',
   rateLimitedDetail: 'Se restablece: {{time}}.',
   missingScope: 'Al token le falta un permiso',

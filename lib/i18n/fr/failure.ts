@@ -12,6 +12,9 @@ export const failure: Catalog<'fr'>['failure'] = {
   unauthorizedDetail: 'Le serveur a répondu 401. Le jeton est incorrect, expiré ou révoqué.',
   tokenLost: 'Jeton manquant',
   tokenLostDetail: 'Le jeton n’est plus dans le trousseau du téléphone. Saisissez-le à nouveau.',
+  moved: 'Le serveur redirige ailleurs',
+  movedDetail:
+    'Il redirige vers {{origin}}, qui ne reçoit pas le jeton. Si c’est votre serveur, saisissez cette adresse.',
   rateLimited: 'Limite de requêtes atteinte',
   rateLimitedDetail: 'Réinitialisation : {{time}}.',
   missingScope: 'Il manque un droit au jeton',

@@ -12,6 +12,8 @@ export const failure: Catalog<'zh'>['failure'] = {
   unauthorizedDetail: '服务器返回了 401。令牌有误、已过期或已被撤销。',
   tokenLost: '令牌丢失',
   tokenLostDetail: '手机钥匙串中已没有此令牌，请重新输入。',
+  moved: '服务器重定向到了别处',
+  movedDetail: '它重定向到 {{origin}}，令牌不会发往该地址。如果那是你的服务器，请输入该地址。',
   rateLimited: '已达到请求频率上限',
   rateLimitedDetail: '将于 {{time}} 重置。',
   missingScope: '令牌缺少权限',
