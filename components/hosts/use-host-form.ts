@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { isPrivateAddress } from '@/lib/hosts/base-url';
+import { isSafeForSecret } from '@/lib/hosts/base-url';
 import { checkHostForm, type HostForm, type HostFormErrors } from '@/lib/hosts/host-form';
 import { GITHUB } from '@/lib/model/guest';
 import type { Host, HostKind } from '@/lib/model/host';
@@ -51,16 +51,16 @@ export function useHostForm(saved: Host | undefined, preset: Partial<Host>) {
     },
     /** The clean address and kind, or null after showing what is wrong with them. */
     checkAddress() {
-      const result = checkHostForm({ ...values, token: '', keepsToken: false });
+      const result = checkHostForm({ ...values, token: '', keepsToken: false }, initial);
       if ('form' in result) return result.form;
       setErrors(result.errors);
       return null;
     },
     submit(action: Action) {
-      const result = checkHostForm(values, saved);
+      const result = checkHostForm(values, initial);
       if ('errors' in result) return setErrors(result.errors);
       const { form } = result;
-      const isExposed = form.token && form.baseUrl.startsWith('http:') && !isPrivateAddress(form.baseUrl);
+      const isExposed = form.token && !isSafeForSecret(form.baseUrl);
       if (isExposed && form.baseUrl !== acceptedPlainUrl) setUnconfirmed({ action, form });
       else run(action, form);
     },

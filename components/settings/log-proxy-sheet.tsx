@@ -8,6 +8,7 @@ import { Field } from '@/components/ui/field';
 import { VERBATIM } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { isSafeForSecret } from '@/lib/hosts/base-url';
 import { parseServiceAddress } from '@/lib/links/service-address';
 import type { ProxyTest } from '@/lib/logs/proxy';
 import type { Host } from '@/lib/model/host';
@@ -34,6 +35,7 @@ export function LogProxySheet({ host, onClose }: { host: Host; onClose(): void }
   const withAddress = (act: (address: ProxyAddress) => void) => () => {
     const address = parseServiceAddress(typed);
     if (!address) setError(t('log.proxy.badAddress'));
+    else if (!isSafeForSecret(address.url)) setError(t('push.needsHttps'));
     else if (!address.key && address.url !== host.logProxyUrl) setError(t('log.proxy.needsKey'));
     else act(address);
   };

@@ -5,8 +5,8 @@ import { Field } from '@/components/ui/field';
 import { VERBATIM } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
+import { isSafeForSecret } from '@/lib/hosts/base-url';
 import { parseServiceAddress } from '@/lib/links/service-address';
-import { isSafeRelayUrl } from '@/lib/push/https-relay';
 import { useSaveRelay } from '@/lib/queries/push';
 
 interface Props {
@@ -25,7 +25,7 @@ export function RelaySheet({ savedUrl, onSaved, onClose }: Props) {
     if (save.isPending) return;
     const { url, key } = parseServiceAddress(typed) ?? {};
     if (!url) return setError(t('push.badAddress'));
-    if (!isSafeRelayUrl(url)) return setError(t('push.needsHttps'));
+    if (!isSafeForSecret(url)) return setError(t('push.needsHttps'));
     if (!key) return url === savedUrl ? onClose() : setError(t('push.needsKey'));
     try {
       const { hasLeftOld } = await save.mutateAsync({ url, key });

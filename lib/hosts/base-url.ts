@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js';
-import { tidy } from '../links/address';
+import { REPO_PAGES, tidy, withoutCloneCommand } from '../links/address';
 import type { HostKind } from '../model/host';
 
 const SCHEME = /^([a-z][a-z\d+]*):\/\//i;
@@ -12,9 +12,7 @@ const SITE_PAGE =
   /\/(api\/(v1|forgejo|swagger)|explore\/(repos|users|organizations|code)|user\/(login|settings|sign_up)|org\/[^/]+\/(dashboard|teams|members)|-\/admin)(\/|$)/i;
 /** More of them, with names that a repository or one of its pages can have too. */
 const SHORT_SITE_PAGE = /^(api|explore|issues|pulls|milestones|notifications)$/i;
-/** Pages that follow `/OWNER/REPO`. */
-const REPO_PAGE =
-  /\/[^/]+\/[^/]+(\.git|\/(pulls?|issues|src|raw|commits?|compare|branches|tags|releases|actions|wiki|activity|settings))(\/|$)/i;
+const REPO_PAGE = new RegExp(`/[^/]+/[^/]+(\\.git|/(${REPO_PAGES}))(/|$)`, 'i');
 /** What a sub-path is commonly called, as opposed to an owner. */
 const USUAL_SUB_PATH = /\/(git|gitea|forgejo|forge|code|scm)$/i;
 const SITES_AT_ROOT = ['codeberg.org', 'gitea.com', 'code.forgejo.org'];
@@ -36,12 +34,16 @@ function asWebAddress(typed: string): string | null {
 }
 
 function parseAddress(typed: string): URL | null {
-  const mended = tidy(typed.replace(/^\s*git clone\s/, ''))
+  const mended = withoutCloneCommand(tidy(typed))
     .replace(/\s*([./:])\s*/g, '$1')
     .replace(/^(https?)(:\/+|\/\/)/i, '$1://');
   try {
     const address = asWebAddress(mended);
-    return address && !/\s/.test(address.split(/[?#]/, 1).join()) ? new URL(address) : null;
+    // A second scheme means that one address was pasted after another.
+    if (!address || /\s|:\/\/.*:\/\//.test(address.split(/[?#]/, 1).join())) return null;
+    const url = new URL(address);
+    // `URL` completes a short IPv4 address to another machine's: 192.168.20 becomes 192.168.0.20.
+    return /^[\d.]+$/.test(url.hostname) && !mended.includes(url.hostname) ? null : url;
   } catch {
     return null;
   }
@@ -51,8 +53,7 @@ const pathOf = (segments: string[]) => segments.map((segment) => `/${segment}`).
 const isUsualRoot = (path: string) => path === '' || USUAL_SUB_PATH.test(path);
 
 /** A path can often be cut in several places. They are tried from the surest, and a usual root wins. */
-function giteaSubPath({ hostname, pathname }: URL): string {
-  if (SITES_AT_ROOT.includes(hostname)) return '';
+function giteaSubPath({ pathname }: URL): string {
   const segments = pathname.split('/').filter(Boolean);
   const path = pathOf(segments);
   const roots = [SITE_PAGE, REPO_PAGE]
@@ -71,6 +72,8 @@ export function normalizeBaseUrl(kind: HostKind, typed: string): string | null {
   const url = parseAddress(typed);
   const name = url?.hostname.replace(/\.$/, '') ?? '';
   if (!url || !HOST_NAME.test(name)) return null;
+  const known = SITES_AT_ROOT.find((root) => [root, `www.${root}`].includes(name));
+  if (known) return `https://${known}`;
   const port = url.port && `:${url.port}`;
   if (kind === 'gitea') return `${url.protocol}//${name}${port}${giteaSubPath(url)}`;
 
@@ -89,3 +92,6 @@ export function isPrivateAddress(baseUrl: string): boolean {
   if (ipaddr.isValid(name)) return PRIVATE_RANGES.includes(ipaddr.process(name).range());
   return /^[\w-]+$/.test(name) || PRIVATE_SUFFIX.test(name);
 }
+
+/** A secret travels over HTTPS, or in the clear on the user's own network only. */
+export const isSafeForSecret = (url: string): boolean => url.startsWith('https://') || isPrivateAddress(url);

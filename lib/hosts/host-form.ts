@@ -19,18 +19,21 @@ const cleanToken = (typed: string) =>
     .trim()
     .replace(/^(authorization:\s*)?(bearer|token)\s+/i, '');
 
+/** `initial` is what the form was opened with. */
 export function checkHostForm(
   typed: HostForm,
-  saved?: Host,
+  initial?: Settings,
 ): { form: HostForm } | { errors: HostFormErrors } {
-  const baseUrl = normalizeBaseUrl(typed.kind, typed.baseUrl);
+  // Read again, a sub-path of two steps would be taken for a repository.
+  const isUntouched = typed.baseUrl === initial?.baseUrl && typed.kind === initial.kind;
+  const baseUrl = isUntouched ? typed.baseUrl : normalizeBaseUrl(typed.kind, typed.baseUrl);
   if (!baseUrl) return { errors: { baseUrl: typed.baseUrl.trim() ? 'addressInvalid' : 'addressMissing' } };
   const kind = [GITHUB, CODEBERG].find((known) => known.baseUrl === baseUrl)?.kind ?? typed.kind;
 
   const token = cleanToken(typed.token);
   if (!/^[!-~]*$/.test(token)) return { errors: { token: 'tokenInvalid' } };
   const keepsToken = typed.keepsToken && !token;
-  if (keepsToken && (saved?.baseUrl !== baseUrl || saved.kind !== kind))
+  if (keepsToken && (initial?.baseUrl !== baseUrl || initial.kind !== kind))
     return { errors: { token: 'tokenAgain' } };
 
   const displayName = typed.displayName.trim() || defaultNameOf(baseUrl);

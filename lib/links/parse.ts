@@ -1,5 +1,5 @@
 import type { RepoRef } from '../model/host';
-import { isName, parseServer, splitAddress, tidy } from './address';
+import { isName, parseServer, REPO_PAGES, splitAddress, tidy, withoutCloneCommand } from './address';
 
 export const APP_SCHEME = 'pullfinch';
 
@@ -11,8 +11,7 @@ export interface PullLink extends RepoRef {
 
 const NUMBER = /^[1-9]\d{0,9}$/;
 const SITE_AT_ROOT = /^((www|api)\.)?(github\.com|[^.]+\.ghe\.com|codeberg\.org|gitea\.com)$/i;
-const REPO_PAGE =
-  /^(pulls?|issues|tree|blob|blame|src|raw|commits?|compare|branches|tags|releases|actions|wiki|activity|projects|labels|milestones|discussions|settings|forks|stars|graphs?|security)$/i;
+const REPO_PAGE = new RegExp(`^(${REPO_PAGES})$`, 'i');
 
 /** Turns the address of an API resource into that of its page, and a site's alias into its name. */
 function asPage([server = '', ...path]: string[]): [string, ...string[]] {
@@ -25,8 +24,8 @@ function asPage([server = '', ...path]: string[]): [string, ...string[]] {
 /** A repository as `owner/repo`, or as any web, API or clone address of it. */
 export function parseRepo(typed: string): RepoRef | null {
   const { scheme, segments } = splitAddress(
-    tidy(typed)
-      .replace(/^(git|gh repo) clone\s+|^@/, '')
+    withoutCloneCommand(tidy(typed))
+      .replace(/^@/, '')
       .replace(/\s*\/\s*/g, '/')
       .replace(/^[\w.-]+@([^/:]+):/, 'ssh://$1/'),
   );
@@ -65,8 +64,7 @@ function parseAppLink(segments: string[]): PullLink | null {
 }
 
 function parsePageLink(scheme: string, segments: string[]): PullLink | null {
-  // A link copied from a sentence can end in its punctuation.
-  const numberAt = (at: number) => (segments[at] ?? '').replace(/\.(diff|patch)$|[.,;!)]{1,3}$/, '');
+  const numberAt = (at: number) => (segments[at] ?? '').replace(/\.(diff|patch)$/, '');
   const page = segments.findIndex(
     (name, at) => at >= 3 && /^pulls?$/i.test(name) && NUMBER.test(numberAt(at + 1)),
   );

@@ -1,4 +1,4 @@
-import { isName, parseServer, splitAddress, tidy } from './address';
+import { isName, parseServer, splitAddress, unwrap } from './address';
 
 interface ServiceAddress {
   /** With no trailing slash. */
@@ -11,7 +11,7 @@ const KEY = /^[!-~]*$/;
 
 /** Splits a relay's or log proxy's `https://relay.example#KEY`. Plain HTTP is never assumed. */
 export function parseServiceAddress(typed: string): ServiceAddress | null {
-  const [location = '', ...fragment] = tidy(typed).split('#');
+  const [location = '', ...fragment] = unwrap(typed).split('#');
   const key = fragment.join('#').trim();
   const address = splitAddress(location.trim());
   const scheme = address.scheme ?? 'https';

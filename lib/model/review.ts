@@ -78,7 +78,9 @@ export function myReviewOf(pull: PullRequest, reviews: Reviews, login: string | 
 /** On my own pull request this is the reviewers' verdict. On another's it is mine. Either is for this head only. */
 export function isApproved(pull: PullRequest, reviews: Reviews, login: string | null): boolean {
   if (pull.isMine) {
-    const isHeadReviewed = standingVerdicts(reviews).some(({ commitId }) => commitId === pull.headSha);
+    const isHeadReviewed = standingVerdicts(reviews).some(
+      ({ official, commitId }) => official && commitId === pull.headSha,
+    );
     return isHeadReviewed && reviewersVerdict(reviews) === 'approved';
   }
   const { verdict, isOutdated, isRequested } = myReviewOf(pull, reviews, login);

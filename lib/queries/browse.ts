@@ -2,6 +2,7 @@ import { normalizeBaseUrl } from '../hosts/base-url';
 import { detectKind } from '../hosts/detect';
 import { createHttpEdge } from '../http/edge';
 import { failureOf } from '../http/failure';
+import { findHost } from '../links/match';
 import { CODEBERG, GITHUB, guestHost } from '../model/guest';
 import { isSameRepo, type Host, type RepoRef } from '../model/host';
 import { distinct } from '../model/queue';
@@ -27,10 +28,7 @@ export function useBrowsableHosts(): Host[] {
 
 /** The host that a typed address is on. An unknown one is asked for its kind, with no token. */
 export async function hostAt({ services }: Runtime, typed: string, known: Host[]): Promise<Host | null> {
-  const match = known.find(({ kind, baseUrl, publicUrl }) => {
-    const address = normalizeBaseUrl(kind, typed);
-    return address !== null && (address === baseUrl || address === publicUrl);
-  });
+  const match = known.find((host) => findHost([host], normalizeBaseUrl(host.kind, typed) ?? ''));
   const baseUrl = normalizeBaseUrl('gitea', typed);
   if (match || !baseUrl) return match ?? null;
   const kind = await detectKind(

@@ -32,6 +32,10 @@ describe('parseRepo', () => {
     'https://git.example.org/gitea/api/v1/repos/harbor/dispatch',
     'https://git.example.org/harbor/dispatch/forks',
     'nas:3000/harbor/dispatch/pulls/4',
+    '“harbor/dispatch”,',
+    'https://github.com/harbor/dispatch.',
+    'https://git.example.org/harbor/dispatch/packages',
+    'git clone -b main git@github.com:harbor/dispatch.git work',
   ])('reads %j', (typed) => expect(parseRepo(typed)).toEqual({ owner: 'harbor', repo: 'dispatch' }));
 
   test.each([
@@ -68,7 +72,8 @@ describe('parsePullLink', () => {
     [' https://github.com/harbor/dispatch/pull/7 ', 'github.com'],
     ['www.github.com/harbor/dispatch/pull/7/files#diff-1', 'github.com'],
     ['https://github.com/harbor/dispatch/pull/7.diff', 'github.com'],
-    ['https://github.com/harbor/dispatch/pull/7).', 'github.com'],
+    ['(https://github.com/harbor/dispatch/pull/7).', 'github.com'],
+    [`https://${DOMAIN}/pr/github.com/harbor/dispatch/7.`, 'github.com'],
     ['https://api.github.com/repos/harbor/dispatch/pulls/7', 'github.com'],
     ['https://git.example.org:443/harbor/dispatch/pulls/7', 'git.example.org'],
     ['http://nas:3000/tools/git/harbor/dispatch/pulls/7/commits', 'nas:3000/tools/git'],

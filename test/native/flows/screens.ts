@@ -194,6 +194,9 @@ describe('every screen and sheet', () => {
     await dismissSheet();
     await tap('Open Settings');
     await tap('Log proxy for Forgejo');
+    await type('Proxy address', 'http://proxy.example.test#proxy-key');
+    await tap('Save');
+    await see('Use https://. Plain HTTP works only on a private network.');
     await type('Proxy address', 'https://proxy.example.test#proxy-key');
     await tap('Save');
     await sheetsToClose();

@@ -53,6 +53,11 @@ describe('normalizeBaseUrl', () => {
         'git clone https://git.example.org/a/b.git',
         'git.example.org/a/b/src/branch/main/routers/api/v1/api.go',
         'git.example.org/org/acme/dashboard',
+        'git.example.org/a/b/milestones',
+        'git.example.org/a/b/blame/branch/main/a.go',
+        '“git.example.org”,',
+        '(https://git.example.org).',
+        'git clone --depth 1 https://git.example.org/a/b.git work',
       ],
     ],
     [
@@ -71,7 +76,11 @@ describe('normalizeBaseUrl', () => {
       ],
     ],
     ['gitea', 'https://example.org/Tools/git', ['example.org/Tools/git', 'example.org/Tools/git/a/b.git']],
-    ['gitea', 'https://codeberg.org', ['codeberg.org/forgejo', 'codeberg.org/forgejo/forgejo']],
+    [
+      'gitea',
+      'https://codeberg.org',
+      ['codeberg.org/forgejo', 'codeberg.org/forgejo/forgejo', 'http://www.codeberg.org'],
+    ],
     ['gitea', 'https://nas:3000', ['nas:3000']],
     ['gitea', 'https://192.168.1.20:3000', ['192.168.1.20:3000']],
     ['gitea', 'http://[fd00::1]:3000', ['Http://[FD00::1]:3000/']],
@@ -94,6 +103,10 @@ describe('normalizeBaseUrl', () => {
     'mailto:me@example.org',
     'example.org:99999',
     'a..b',
+    'https://https://example.org',
+    'https://github.comhttps://example.org',
+    '192.168.20:3000',
+    '3000',
   ])('finds no address in %j', (typed) => expect(normalizeBaseUrl('gitea', typed)).toBeNull());
 
   it('gives null or a clean root for anything, and plain HTTP only when it was typed', () => {

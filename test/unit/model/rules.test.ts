@@ -44,6 +44,12 @@ test.each([
     { isMine: true },
     [by('tern', 'approved'), by('wren', 'changes_requested')],
   ],
+  [
+    'the same, of an older head than a stranger’s',
+    false,
+    { isMine: true },
+    [by('tern', 'approved', { commitId: 'old' }), by('wren', 'changes_requested', { official: false })],
+  ],
 ])('with %s, Approved is %s', (_, expected, changes, items) => {
   expect(isApproved({ ...pull, ...changes }, reviewsOf(...items), 'me')).toBe(expected);
 });
@@ -127,6 +133,11 @@ describe('the host form', () => {
     expect(checkHostForm(editing, guestHost('gitea', 'https://old.example.org'))).toEqual({
       errors: { token: 'tokenAgain' },
     });
+  });
+
+  test('leaves a saved sub-path alone although it looks like a repository', () => {
+    const saved = guestHost('gitea', 'https://example.org/tools/review');
+    expect(checkHostForm({ ...typed, ...saved, keepsToken: true }, saved).form?.baseUrl).toBe(saved.baseUrl);
   });
 
   test('knows the kind of the large public hosts', () => {
