@@ -10,6 +10,7 @@ import { countLeading, countLines, lineEndAt, lineStartAt, type Span } from './s
 export const CAUSE_LINES = 4;
 
 const REPORT_RULES = [...TEST_RULES, ...DIAGNOSTIC_RULES];
+const LAST_WORDS_RULES: Rule[] = [{ clue: ' ', line: TROUBLE }];
 
 /** Every rule is tried on this much text on each side of the marker. Beyond it, only the commonest are. */
 const NEAR_CHARACTERS = 384 * 1024;
@@ -23,6 +24,7 @@ const MOST_TRIED = 20;
 
 const ANNOTATION = /^(?:##\[error\]|::error\b.*?::)\s*\S/;
 const ANNOTATION_OF_FILE = /^::error .*\bfile=/;
+const CANCELLED = /^##\[error\]The operation was canceled|\[runner\]: context canceled/;
 
 interface Search {
   text: string;
@@ -75,7 +77,7 @@ function nearest(search: Search, matches: Match[]): number | undefined {
   const inOrder = [...matches.slice(0, upToMarker).reverse(), ...matches.slice(upToMarker)];
   // A closing list of names gives no reasons, and may be long. The report that it sums up comes first.
   for (const match of [...inOrder.slice(0, MOST_TRIED), ...matches.slice(0, 1)]) {
-    const reason = reasonFor(search, firstOfRun(search, matches, match));
+    const reason = reasonFor(search, firstOfRun(search, matches, match)) ?? reasonFor(search, match);
     if (reason !== undefined) return reason;
   }
   return undefined;
@@ -97,14 +99,21 @@ export function findCause(text: string, step: Span, marker: number | null): numb
   if (marker === null) return nearest(search, reports) ?? null;
 
   const isOwn = (at: number) => !isRelayed(toolLineAt(text, at));
-  const own = (rules: Rule[]) => near(rules).filter((match) => isOwn(match.start));
+  const own = (matches: Match[]) => matches.filter((match) => isOwn(match.start));
   const linesAbove = [...linesFrom(search, marker, 'above', RECENT_LINES)];
+  const startOfLast = (lines: number) => linesAbove[lines - 1] ?? step.start;
   const within = (lines: number, matches: Match[]) =>
-    matches.filter((match) => match.start >= (linesAbove[lines - 1] ?? step.start));
+    matches.filter((match) => match.start >= startOfLast(lines));
 
-  const named = own([...FINDING_RULES, ...FATAL_RULES]);
+  const named = own(near([...FINDING_RULES, ...FATAL_RULES]));
   const markerLine = plainLine(lineHeadAt(text, marker));
   if (ANNOTATION_OF_FILE.test(markerLine) || named.some((match) => match.start === marker)) return marker;
+
+  // A cancelled job was cut off wherever it happened to be, so its last lines prove nothing.
+  const guess = (rules: Rule[], lines: number) =>
+    CANCELLED.test(markerLine)
+      ? undefined
+      : nearest(search, own(createMatcher(text, { start: startOfLast(lines), end: marker })(rules)));
 
   return (
     nearest(search, reports) ??
@@ -112,10 +121,10 @@ export function findCause(text: string, step: Span, marker: number | null): numb
     nearest(search, far(FAR_RULES)) ??
     nearest(search, near(SUMMARY_RULES)) ??
     (ANNOTATION.test(markerLine) && isOwn(marker) ? marker : undefined) ??
-    nearest(search, within(SCREEN_LINES, own(GENERIC_RULES))) ??
-    linesAbove.slice(0, LAST_WORDS_LINES).find((at) => TROUBLE.test(toolLineAt(text, at)) && isOwn(at)) ??
+    guess(GENERIC_RULES, SCREEN_LINES) ??
+    guess(LAST_WORDS_RULES, LAST_WORDS_LINES) ??
     nearest(search, named) ??
-    nearest(search, within(RECENT_LINES, own(GENERIC_RULES))) ??
+    guess(GENERIC_RULES, RECENT_LINES) ??
     reports[0]?.start ??
     null
   );

@@ -10,12 +10,14 @@ export interface Marker {
 export const ERROR_MARKERS: Marker[] = [
   // GitHub's runner
   { clue: '##[error]', line: /^##\[error\](?!Process completed with exit code 0\b)/ },
-  { clue: 'with exit code', line: /^(?:Error: )?Process completed with exit code (?!0\b)-?\d/ },
+  // An exit code in any runner's words. They share a clue, as each clue costs a pass over the log.
+  {
+    clue: 'exit',
+    line: /^(?:(?:Error: )?Process completed with exit code |(?:\S+ +\[runner\]: .*)?(?:exitcode '|RUN exit status ))-?[1-9]/,
+  },
   // The runners of Gitea and Forgejo
   { clue: '::error', line: /^::error(?:::| \w+=.*::| ::)/ },
   { clue: 'Failure - ', line: /^\s*❌\s+Failure - / },
-  { clue: "exitcode '", line: /^(?:\S+ +\[runner\]: )?exitcode '(?!0')-?\d+': / },
-  { clue: 'RUN exit status', line: /^(?:\S+ +\[runner\]: .*)?RUN exit status [1-9]/ },
   { clue: 'context canceled', line: /^\S+ +\[runner\]: context canceled/ },
   { clue: 'maximum run time', line: /^.{0,20}\brunner\b.{0,60} exceeds the maximum run time/ },
   { clue: 'Job failed', line: /^\s*🏁\s+Job failed/ },

@@ -8,7 +8,7 @@ const GO_REPORT = /^(?:\S+\.go:\d+: \S|Error: {2,}|panic: )/;
 /** A test runner's report of one failed test. */
 export const TEST_RULES: Rule[] = [
   // Jest
-  { clue: '●', line: /^● (?!Console$|.*(?:Warning:?|open handles?)$)\S/, below: ANY_TEXT },
+  { clue: '●', line: /^● (?!Console$|\S+\.service |.*(?:Warning:?|open handles?)$)\S/, below: ANY_TEXT },
   // Vitest
   { clue: 'FAIL', line: /^FAIL {1,3}\S.* (?:> \S|\[ \S+ \]$)/, below: THROWN },
   // Mocha, Cypress, Hardhat
@@ -30,9 +30,10 @@ export const TEST_RULES: Rule[] = [
   { clue: 'FAIL', line: /^FAIL: \w+ \([\w.]+\)/, below: THROWN },
   { clue: 'ERR', line: /^ERROR: [\w.]+ \([\w.]+\)/, below: THROWN },
   { clue: 'ail', line: /^Failed example:$/ },
-  // go test, gotestsum, Ginkgo, the race detector
-  { clue: 'FAIL', line: /^(?:---|===) FAIL: /, next: GO_REPORT },
+  // go test, gotestsum, Testify, Ginkgo, the race detector
+  { clue: 'FAIL', line: /^(?:---|===) FAIL: /, next: /^(?:\S+\.go:\d+:|panic: )/ },
   { clue: 'FAIL', line: /^--- FAIL: /, above: GO_REPORT },
+  { clue: 'rror', line: /^Error: +\t/ },
   { clue: 'FAIL', line: /^\[FAILED\] (?!in \[)/ },
   { clue: 'panic', line: /^panic: test timed out / },
   { clue: 'RACE', line: /^WARNING: DATA RACE/ },
@@ -51,8 +52,9 @@ export const TEST_RULES: Rule[] = [
   // PHPUnit, Pest, Minitest, ExUnit
   { clue: 'There w', line: /^There (?:was|were) \d+ (?:failure|error)s?:$/, below: /^(?!\d+\) )\S/ },
   { clue: 'FAIL', line: /^FAILED {2}\S+ > / },
-  { clue: 'ail', line: /^Failure:$/ },
-  { clue: ') test ', line: /^\d+\) test .+ \([\w.]+\)$/ },
+  { clue: 'ail', line: /^(?:\d+\) )?Failure:$/ },
+  { clue: 'rror', line: /^(?:\d+\) )?Error:$/, next: /^\S.*#test_/ },
+  { clue: 'Test)', line: /^\d+\) (?:test|doctest|property) .+ \([\w.]+\)$/ },
   // GoogleTest, Catch2, doctest, Boost.Test, Unity
   { clue: 'ail', line: /^\S+:\d+: Failure$/ },
   { clue: 'FAIL', line: /^\S+[:(]\d+\)?:(?: FAILED:$|\w+:FAIL)/ },

@@ -111,6 +111,8 @@ describe('the likely cause', () => {
     ],
     ['the echoed script', [...runStep('echo "A token is missing" && false'), EXIT]],
     ['a passing job that printed an exception', ['TypeError: expected by the test', ...passing(3)]],
+    ['a passed test that is named after trouble', ['  ✓ rejects an invalid serial', EXIT]],
+    ['a cancelled job', ['Error: retrying', '##[error]The operation was canceled.']],
     ['an empty log', []],
   ])('is absent for %s', (_, lines) => {
     expect(locateFailure(logOf(lines)).causeLine).toBeNull();

@@ -183,6 +183,67 @@ index 1111111..2222222 100644
 ERROR: failed to solve: process "/bin/sh -c zonecheck" did not complete successfully: exit code: 1`,
   turborepo: `»web:build: src/zone.ts(4,7): error TS2304: Cannot find name 'ttl'.
  ERROR  run failed: command  exited (2)`,
+  testify: `--- FAIL: TestZone (0.00s)
+    zone_test.go:12:
+        \tError Trace:\tzone_test.go:12
+        \t            \thelpers_test.go:30
+»        \tError:      \tNot equal:`,
+  'a minitest error': `Error:
+ZoneTest#test_mx:
+»Zone::Unsigned: sign it first`,
+  elixir: `»    error: undefined variable "ttl"
+    │
+  4 │     ttl + 1`,
+  'mix format': `»** (Mix) mix format failed due to --check-formatted.`,
+  'flutter analyze': `Analyzing zones...
+»   info • Unused import: 'dart:io' • lib/zone.dart:1:8 • unused_import
+1 issue found. (ran in 2.0s)`,
+  'terraform -no-color': `»Error: Unsupported argument
+
+  on zones.tf line 4, in resource "dns_zone" "home":
+   4:   tll = 60
+
+Error: the plan was not made`,
+  'eslint --max-warnings': `/src/zone.js
+»  1:1  warning  Unexpected console statement  no-console
+
+✖ 1 problem (0 errors, 1 warning)
+
+ESLint found too many warnings (maximum: 0).`,
+  "Apple's linker": `»ld: library 'zones' not found
+clang: error: linker command failed with exit code 1 (use -v to see invocation)
+** BUILD FAILED **
+
+The following build commands failed:`,
+  "Gradle's nested reasons": `* What went wrong:
+Execution failed for task ':signZones'.
+> A failure occurred while executing dns.SignAction
+   > Could not resolve all files for configuration ':signer'.
+»      > Could not find dns:signer:9.`,
+  'a build script': `error: failed to run custom build command for \`dns v0.1.0\`
+
+Caused by:
+  --- stdout
+  cargo:rerun-if-changed=zones
+  --- stderr
+»  zones/home.zone is empty`,
+  'a Python exception of any name': `Traceback (most recent call last):
+  File "manage.py", line 9, in <module>
+    load_zones()
+  File "zones.py", line 2, in load_zones
+»dns.zone.NoSOA: the zone has no SOA record`,
+  rake: `rake aborted!
+»Don't know how to build task 'zones'`,
+  perl: `»Odd serial at lib/Zone.pm line 4.
+Result: FAIL`,
+  bandit: `»>> Issue: [B307:blacklist] Use of possibly insecure function.`,
+  'cargo audit': `»Crate:     zones
+Version:   0.1.0
+Title:     Overflow in the serial
+Date:      2027-01-01
+ID:        RUSTSEC-2027-0001`,
+  'an unknown linter': `»zones/home.zone:4:1: Serial went backwards (serial-order)
+Checked 3 files`,
   "a project's own script": `Comparing the schema
 »The generated client is out of date.
 error Command failed with exit code 1.`,
