@@ -8,7 +8,7 @@ import type { ColorName } from '@/lib/theme/colors';
 import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 
 const SLOT = 'min-h-12 items-center justify-center rounded-control px-1';
-const LABEL = { fontSize: 14, lineHeight: 17 };
+export const LABEL = { fontSize: 14, lineHeight: 17 };
 
 function Label({ color, children }: { color: ColorName; children: string }) {
   return (
@@ -29,7 +29,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   isBusy?: boolean;
 }
 
-/** One of the action bar's equal slots. A label never changes a slot's width, so its neighbour stays put. */
+/** Fills one of the action bar's two main slots. */
 export function ActionButton({ tone, isBusy, onPress, ...props }: Props) {
   const { box, color } = BUTTON_TONES[tone];
   return (
@@ -37,7 +37,6 @@ export function ActionButton({ tone, isBusy, onPress, ...props }: Props) {
       {...props}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      placement="flex-1"
       className={`${SLOT} ${box}`}
     >
       {isBusy ? <Spinner color={color} /> : <Label color={color}>{props.label}</Label>}
@@ -49,7 +48,7 @@ export function ActionButton({ tone, isBusy, onPress, ...props }: Props) {
 export function ActionBadge({ tone, label }: { tone: Tone; label: string }) {
   const { box, color } = TONES[tone];
   return (
-    <View accessible role="status" aria-label={label} className={`flex-1 ${SLOT} ${box}`}>
+    <View accessible role="status" aria-label={label} className={`${SLOT} ${box}`}>
       <Label color={color}>{label}</Label>
     </View>
   );

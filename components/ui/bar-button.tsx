@@ -4,7 +4,9 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-const CAPTION = { fontSize: 11, lineHeight: 13 };
+export const CAPTION = { fontSize: 11, lineHeight: 13 };
+/** The icon with the space above and below it. */
+export const ICON_HEIGHT = 30;
 
 interface Props extends Omit<TouchableProps, 'children' | 'className'> {
   icon: LucideIcon;
