@@ -6,7 +6,7 @@ import { withoutCr } from './spans';
 const NEIGHBOURS = 3;
 
 /** What some lines looked like, to find them by once their numbers have changed. */
-export interface Landmark {
+interface Landmark {
   lines: Pick<DiffLine, 'sign' | 'text'>[];
   /** The neighbours on the same side, nearest first. */
   above: string[];

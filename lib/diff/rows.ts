@@ -13,7 +13,7 @@ export interface LineRow {
   painter: Painter;
 }
 
-export type CodeRow =
+type CodeRow =
   | LineRow
   | { type: 'pair'; left?: LineRow; right?: LineRow }
   | { type: 'gap'; gap: Gap }
