@@ -126,6 +126,7 @@ async function reviewAgain({ app, page }, host) {
   const pull = await repo.pull({ files: threeFiles({ 5: 'first();' }) });
   await pull.review(host.login, 'changes_requested', 'One more thing.');
   await pull.push({ 'b.ts': source(30, { 5: 'first();', 20: 'second();' }) });
+  await pull.whenMergeable?.();
   await app.openPull(host, pull, 'Files');
   await showSinceReview(page);
   await expect(shown(page, '1 of 1')).toBeVisible();
@@ -134,6 +135,7 @@ async function reviewAgain({ app, page }, host) {
   await expect(line(page, 'Added line 20')).toContainText('second();');
 
   await pull.forcePush(threeFiles({ 5: 'rewritten();' }));
+  await pull.whenMergeable?.();
   await showNewCommits(page);
   await expect(line(page, 'Added line 5')).toContainText('rewritten');
   await showSinceReview(page);
