@@ -4,9 +4,10 @@ import { CiDot } from '@/components/ui/ci-dot';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { hasFailed, type Check } from '@/lib/model/check';
 import type { PullHead } from '@/lib/queries/log-reads';
-import { dotOf, durationOf, stateOf } from './describe-check';
+import { dotOf, durationOf, nameOf, stateOf } from './describe-check';
 import { useOpenLog } from './use-open-log';
 
 export interface CheckProps {
@@ -19,23 +20,26 @@ export interface CheckProps {
 /** A line of the list, or the title of a failed check's card. */
 export function CheckRow({ pull, check, readAt }: CheckProps) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const openLog = useOpenLog(pull, check);
   const isTitle = hasFailed(check);
   const state = stateOf(check, t);
   const duration = durationOf(check, readAt, t);
   return (
     <Touchable
-      label={[check.name, state, duration].filter(Boolean).join(', ')}
+      label={[nameOf(check), state, duration].filter(Boolean).join(', ')}
       onPress={openLog}
       className={`flex-row items-center gap-2.5 py-2 ${isTitle ? 'min-h-11 px-3' : 'min-h-[52px] border-b border-line bg-surface px-4'}`}
     >
       <CiDot state={dotOf(check)} label={state} />
-      <Text face={isTitle ? 'semibold' : 'regular'} className="flex-1">
-        {check.name}
-      </Text>
-      <Text size="detail" color="muted">
-        {duration ?? state}
-      </Text>
+      <View className={`flex-1 ${isCramped ? '' : 'flex-row items-center justify-between gap-2.5'}`}>
+        <Text face={isTitle ? 'semibold' : 'regular'} className="shrink">
+          {nameOf(check)}
+        </Text>
+        <Text size="detail" color="muted">
+          {duration ?? state}
+        </Text>
+      </View>
       {!isTitle && <Icon icon={ChevronRight} color="muted" size={18} />}
     </Touchable>
   );

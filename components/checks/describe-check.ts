@@ -22,6 +22,9 @@ export function durationOf(check: Check, now: number, t: TFunction): string | nu
   return t('checks.duration.seconds', { seconds });
 }
 
+/** Gitea ends a job's name with the event that started it, which on a pull request goes without saying. */
+export const nameOf = ({ name }: Check): string => name.replace(/ \(pull_request\)$/, '');
+
 export const stateOf = ({ status, conclusion }: Check, t: TFunction): string =>
   t(`checks.state.${status === 'completed' ? (conclusion ?? 'success') : status}`);
 

@@ -72,7 +72,7 @@ export const GapRow = memo(function GapRow({ gap, isBusy, onReveal }: Props) {
         icon ? (
           <IconButton key={label} icon={icon} color="accent" label={label} onPress={() => onReveal(extent)} />
         ) : (
-          <Button key={label} tone="link" isSmall label={label} onPress={() => onReveal(extent)} />
+          <Button key={label} tone="link" isSmall isInBar label={label} onPress={() => onReveal(extent)} />
         ),
       )}
     </View>

@@ -40,6 +40,7 @@ export function HostScreen({ id = '', ...preset }: Partial<Pick<Host, 'id' | 'ki
       <TitleBar title={t(saved ? 'common.editHost' : 'hosts.add')}>
         <Button
           tone="link"
+          isInBar
           label={t('common.save')}
           isBusy={form.save.isPending || isDone}
           onPress={() => form.submit('save')}

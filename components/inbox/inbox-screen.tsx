@@ -67,7 +67,7 @@ export function InboxScreen({ hosts }: { hosts: Host[] }) {
               onChangeText={setSearch}
               className="flex-1"
             />
-            <Button tone="link" label={t('common.cancel')} onPress={() => setSearch(null)} />
+            <Button tone="link" isInBar label={t('common.cancel')} onPress={() => setSearch(null)} />
           </View>
         )}
         <View className="px-4 pb-1">

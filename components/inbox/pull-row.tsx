@@ -9,6 +9,7 @@ import { LineCounts } from '@/components/ui/line-counts';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { formatAge } from '@/lib/i18n/format';
 import { ciStateOf } from '@/lib/model/check';
 import { mergeBlockersOf } from '@/lib/model/merge';
@@ -22,6 +23,7 @@ export type RowView = Queue | 'browse';
 
 export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; view: RowView }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const host = useHost(row.hostId);
   const asAuthor = view === 'mine';
   const { pull, checks, reviews, rules } = useRowStatus(row, asAuthor);
@@ -43,6 +45,17 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
     standingText,
   ];
   const params = { ...refOf(row), ...(view === 'browse' && { readOnly: 1 }) };
+  const name = (
+    <Text
+      size="detail"
+      color="muted"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      className={isCramped ? '' : 'flex-1'}
+    >
+      {pullName(row)}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -51,18 +64,17 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
       className="gap-1 border-b border-line bg-surface px-4 py-3"
     >
       <View className="flex-row items-center gap-2">
-        <View className="max-w-[35%]">
+        <View className={isCramped ? 'flex-1 flex-row' : 'max-w-[35%]'}>
           <Tag label={host?.displayName ?? ''} numberOfLines={1} />
         </View>
-        <Text size="detail" color="muted" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
-          {pullName(row)}
-        </Text>
+        {!isCramped && name}
         <Text size="detail" color="muted">
           {age}
         </Text>
         <CiDot state={ci} />
       </View>
-      <Text size="row" numberOfLines={3}>
+      {isCramped && name}
+      <Text size="row" numberOfLines={isCramped ? 6 : 3}>
         {row.title}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   groupTitle: { minHeight: TARGET_HEIGHT, alignItems: 'center' },
   gutter: { textAlign: 'right', flexShrink: 0 },
   // iOS keeps a bitmap as large as a text's frame, so the frame must not stretch across an unwrapped log.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
 
 function RestButton({ count, onPress }: { count: number; onPress(): void }) {

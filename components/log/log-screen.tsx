@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { durationOf, joinFacts, stateOf } from '@/components/checks/describe-check';
+import { durationOf, joinFacts, nameOf, stateOf } from '@/components/checks/describe-check';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -26,7 +26,7 @@ function CheckLog({ pull, check, readAt }: { pull: PullHead; check: Check; readA
   if (log && log.lineStarts.length > 0) return <LogViewer log={log} check={check} subtitle={subtitle} />;
   return (
     <>
-      <TitleBar title={check.name} subtitle={subtitle} />
+      <TitleBar title={nameOf(check)} subtitle={subtitle} />
       <QueryView query={query} hostId={pull.hostId} webUrl={check.webUrl}>
         {(result) =>
           result.kind === 'missing' ? (

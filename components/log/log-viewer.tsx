@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { nameOf } from '@/components/checks/describe-check';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TitleBar } from '@/components/ui/title-bar';
@@ -36,7 +37,7 @@ export function LogViewer({ log, check, subtitle }: { log: LogDocument; check: C
     <>
       {query === null ? (
         <>
-          <TitleBar title={check.name} subtitle={subtitle}>
+          <TitleBar title={nameOf(check)} subtitle={subtitle}>
             <IconButton icon={Search} label={t('log.search')} onPress={() => setQuery('')} />
             <IconButton icon={Ellipsis} label={t('log.options')} onPress={() => setShowsOptions(true)} />
           </TitleBar>

@@ -64,9 +64,11 @@ function SmallActions({ pull, review, onOpen, shares }: GroupProps) {
           </Slot>
         </>
       )}
-      {pull.state === 'closed' && (
-        <Slot share={shares.changes}>
-          <BarButton icon={GitPullRequest} label={t('pull.reopen.action')} {...opens('reopen')} />
+      {!isOpen && (
+        <Slot share={shares.changes + shares.close}>
+          {pull.state === 'closed' && (
+            <BarButton icon={GitPullRequest} label={t('pull.reopen.action')} {...opens('reopen')} />
+          )}
         </Slot>
       )}
     </>

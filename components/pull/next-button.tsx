@@ -10,13 +10,14 @@ export function NextButton({ pull, tone }: { pull: PullRef; tone: 'link' | 'prim
   const { t } = useTranslation();
   const next = useNextToReview(pull);
   if (!next) return null;
-  const Control = tone === 'link' ? Button : ActionButton;
-  return (
-    <Control
-      tone={tone}
-      label={t('pull.next')}
-      accessibilityHint={t('pull.nextHint', { title: next.title })}
-      onPress={() => router.replace({ pathname: '/pull', params: refOf(next) })}
-    />
+  const props = {
+    label: t('pull.next'),
+    accessibilityHint: t('pull.nextHint', { title: next.title }),
+    onPress: () => router.replace({ pathname: '/pull', params: refOf(next) }),
+  };
+  return tone === 'link' ? (
+    <Button tone={tone} isInBar {...props} />
+  ) : (
+    <ActionButton tone={tone} {...props} />
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CiDot } from '@/components/ui/ci-dot';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import { ciStateOf } from '@/lib/model/check';
 import type { PullRequest } from '@/lib/model/pull';
 import { useCan } from '@/lib/queries/host-state';
@@ -22,6 +23,7 @@ interface Props {
 
 export function SubTabs({ pull, value, onChange }: Props) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { readUnasked } = useCan(pull.hostId);
   const checks = useChecks(pull, { poll: useIsFocused() && readUnasked }).data?.checks;
   const ci = checks ? ciStateOf(checks) : 'unknown';
@@ -48,7 +50,7 @@ export function SubTabs({ pull, value, onChange }: Props) {
             >
               {t(`pull.tabs.${tab}`)}
             </Text>
-            {tab === 'files' && pull.changedFiles !== null && (
+            {tab === 'files' && pull.changedFiles !== null && !isCramped && (
               <Text
                 size="caption"
                 color="muted"

@@ -41,19 +41,19 @@ export function LogProxySheet({ host, onClose }: { host: Host; onClose(): void }
   };
 
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('common.test')}
         isBusy={test.isPending}
         onPress={withAddress(test.mutate)}
-        className="flex-1"
+        className="grow"
       />
       <Button
         tone="primary"
         label={t('common.save')}
         isBusy={save.isPending}
         onPress={withAddress(saveAndClose)}
-        className="flex-1"
+        className="grow"
       />
     </View>
   );

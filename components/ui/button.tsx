@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 import { Icon } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
@@ -19,10 +20,21 @@ interface Props extends Omit<TouchableProps, 'children' | 'placement'> {
   icon?: LucideIcon;
   isBusy?: boolean;
   isSmall?: boolean;
+  /** It shares a line that cannot wrap, so its text grows only as far as a bar's does. */
+  isInBar?: boolean;
 }
 
 /** `className` places the button, as in `flex-1` or `self-start`. */
-export function Button({ tone = 'secondary', icon, isBusy, isSmall, className, onPress, ...props }: Props) {
+export function Button({
+  tone = 'secondary',
+  icon,
+  isBusy,
+  isSmall,
+  isInBar,
+  className,
+  onPress,
+  ...props
+}: Props) {
   const { box, color } = BUTTON_TONES[tone];
   const size = tone === 'link' ? 'min-h-11 px-2' : isSmall ? 'min-h-11 px-3' : 'min-h-12 px-4';
   return (
@@ -34,7 +46,13 @@ export function Button({ tone = 'secondary', icon, isBusy, isSmall, className, o
       className={`min-w-11 flex-row items-center justify-center gap-2 rounded-control py-1.5 ${size} ${box}`}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} size={18} />}
-      <Text size={isSmall ? 'detail' : 'body'} face="semibold" color={color} className="shrink text-center">
+      <Text
+        size={isSmall ? 'detail' : 'body'}
+        face="semibold"
+        color={color}
+        maxFontSizeMultiplier={isInBar ? BAR_TEXT_SCALE : undefined}
+        className="shrink text-center"
+      >
         {props.label}
       </Text>
     </Touchable>

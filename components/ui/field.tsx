@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Input, type InputProps } from './input';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface Props extends InputProps {
   hint?: string;
@@ -22,11 +23,14 @@ export function FieldLabel({ children }: { children: string }) {
 
 export function Field({ hint, error, action, end, onBlur, ...props }: Props) {
   const [isFocused, setFocused] = useState(false);
+  useAnnouncement(error);
   const border = error ? 'border-danger' : isFocused ? 'border-accent' : 'border-line';
   return (
     <View className="gap-1.5">
-      <View className={`flex-row items-center justify-between ${action ? 'z-10 -my-3 -mr-2' : ''}`}>
-        <FieldLabel>{props.label}</FieldLabel>
+      <View className={`flex-row items-center justify-between ${action ? 'z-10 -my-3 -mr-2 flex-wrap' : ''}`}>
+        <View className={`max-w-full ${action ? 'py-3' : ''}`}>
+          <FieldLabel>{props.label}</FieldLabel>
+        </View>
         {action}
       </View>
       <View className={`flex-row items-center rounded-control border bg-surface ${border}`}>

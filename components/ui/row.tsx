@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsCramped } from './use-is-cramped';
 
 interface RowProps extends Omit<TouchableProps, 'children' | 'className'> {
   detail?: string;
@@ -14,13 +15,14 @@ interface RowProps extends Omit<TouchableProps, 'children' | 'className'> {
 
 /** A line in a menu or a settings card. */
 export function Row({ detail, icon, end, ...props }: RowProps) {
+  const isCramped = useIsCramped();
   return (
     <Touchable
       accessibilityHint={detail}
       {...props}
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-2.5"
     >
-      {icon && <Icon icon={icon} color="muted" />}
+      {icon && !isCramped && <Icon icon={icon} color="muted" />}
       <View className="flex-1">
         <Text face="medium">{props.label}</Text>
         {detail ? (
@@ -52,8 +54,10 @@ export function SwitchRow({
   ...props
 }: RowProps & { value: boolean; onChange(value: boolean): void }) {
   const track = (
-    <View className={`h-7 w-12 rounded-full p-0.5 ${value ? 'items-end bg-accent' : 'items-start bg-muted'}`}>
-      <View className="h-6 w-6 rounded-full bg-surface" />
+    <View
+      className={`h-7 w-12 justify-center rounded-full border-2 ${value ? 'items-end border-accent bg-accent' : 'items-start border-muted bg-sunken'}`}
+    >
+      <View className={`rounded-full ${value ? 'h-6 w-6 bg-surface' : 'ml-1 h-4 w-4 bg-muted'}`} />
     </View>
   );
   return <Row role="switch" aria-checked={value} onPress={() => onChange(!value)} end={track} {...props} />;

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input, VERBATIM, type InputProps } from './input';
@@ -16,6 +17,7 @@ export function SearchBox({ className = '', ...props }: InputProps) {
         {...VERBATIM}
         enterKeyHint="search"
         placeholder={props.label}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         {...props}
         className="min-h-11 min-w-0 flex-1 px-2"
       />

@@ -1,7 +1,14 @@
-import { View } from 'react-native';
-import { BAR_TEXT_SCALE } from '@/lib/theme/type';
+import { useWindowDimensions, View } from 'react-native';
+import { palettes } from '@/lib/theme/colors';
+import { estimateWidth } from '@/lib/theme/text-width';
+import { BAR_TEXT_SCALE, sizes } from '@/lib/theme/type';
+import { useColors } from '@/lib/theme/use-colors';
+import { TONES } from './tag';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const PADDING = 22;
+const GUTTERS = 32;
 
 interface Props<Value> {
   label: string;
@@ -19,34 +26,45 @@ export function Segmented<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = sizes.body.fontSize * Math.min(fontScale, BAR_TEXT_SCALE);
+  // A label wraps only between words. When even that is too wide, the segments take more lines.
+  const leastWidths = options.map(
+    (option) => Math.max(...option.label.split(' ').map((word) => estimateWidth(word, fontSize))) + PADDING,
+  );
+  const fits = leastWidths.reduce((sum, least) => sum + least, GUTTERS) <= width;
+  // In the dark a surface is darker than its track, and would look like a hole.
+  const chosen =
+    useColors() === palettes.dark ? TONES.accent : ({ box: 'bg-surface', color: 'ink' } as const);
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="flex-row rounded-control bg-sunken"
+      className={`flex-row rounded-control bg-sunken ${fits ? '' : 'flex-wrap'}`}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isChosen = option.value === value;
         return (
-          <Touchable
-            key={option.value}
-            role={role}
-            {...(role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
-            label={option.label}
-            disabledReason={option.disabledReason}
-            onPress={() => onChange(option.value)}
-            placement="shrink grow"
-            className={`min-h-11 justify-center rounded-control border-[3px] border-sunken px-2 py-1 ${isChosen ? 'bg-surface' : 'bg-sunken'}`}
-          >
-            <Text
-              face={isChosen ? 'semibold' : 'medium'}
-              color={isChosen ? 'ink' : 'muted'}
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
-              className="text-center"
+          <View key={option.value} className="shrink grow" style={{ minWidth: leastWidths[index] }}>
+            <Touchable
+              role={role}
+              {...(role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
+              label={option.label}
+              disabledReason={option.disabledReason}
+              onPress={() => onChange(option.value)}
+              placement="grow"
+              className={`min-h-11 justify-center rounded-control border-[3px] border-sunken px-2 py-1 ${isChosen ? chosen.box : 'bg-sunken'}`}
             >
-              {option.label}
-            </Text>
-          </Touchable>
+              <Text
+                face={isChosen ? 'semibold' : 'medium'}
+                color={isChosen ? chosen.color : 'muted'}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          </View>
         );
       })}
     </View>

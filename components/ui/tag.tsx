@@ -7,7 +7,7 @@ export const TONES = {
   success: { box: 'bg-success-soft', color: 'success' },
   danger: { box: 'bg-danger-soft', color: 'danger' },
   pending: { box: 'bg-pending-soft', color: 'pending' },
-  merged: { box: 'bg-merged', color: 'on-accent' },
+  merged: { box: 'bg-merged-soft', color: 'merged' },
 } as const;
 export type Tone = keyof typeof TONES;
 

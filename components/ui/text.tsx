@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import type { ColorName } from '@/lib/theme/colors';
 import { faces, sizes } from '@/lib/theme/type';
 import { useColors } from '@/lib/theme/use-colors';
@@ -13,6 +13,9 @@ const USUAL_FACE = {
   code: 'mono',
 } as const;
 
+// A browser would let a long word push a row off the screen, where a phone wraps it.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
+
 interface Props extends TextProps {
   size?: keyof typeof sizes;
   face?: keyof typeof faces;
@@ -20,5 +23,10 @@ interface Props extends TextProps {
 }
 
 export function Text({ size = 'body', face = USUAL_FACE[size], color = 'ink', style, ...props }: Props) {
-  return <NativeText style={[sizes[size], faces[face], { color: useColors()[color] }, style]} {...props} />;
+  return (
+    <NativeText
+      style={[styles.text, sizes[size], faces[face], { color: useColors()[color] }, style]}
+      {...props}
+    />
+  );
 }

@@ -22,7 +22,12 @@ export function TitleBar({ title, subtitle, children }: Props) {
     <View className="min-h-14 flex-row items-center gap-1 px-1.5">
       <IconButton icon={ChevronLeft} color="accent" label={t('common.back')} onPress={goBack} />
       <View className="flex-1">
-        <Text role="heading" face="semibold" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text
+          role="heading"
+          face="semibold"
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (

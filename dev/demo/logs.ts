@@ -1,6 +1,6 @@
 import { cycle, times } from './edits';
 
-const paint = (code: number) => (text: string) => `\x1b[${code}m${text}\x1b[0m`;
+const paint = (code: number | string) => (text: string) => `\x1b[${code}m${text}\x1b[0m`;
 const [red, green, dim] = [paint(31), paint(32), paint(2)];
 
 const group = (title: string, lines: string[]) => [`##[group]${title}`, ...lines, '##[endgroup]'];
@@ -13,7 +13,7 @@ export function jobLog(command: string, output: string[], exitCode = 0): string 
     ...group('Run actions/checkout@v5', ['with:', '  fetch-depth: 1', '  persist-credentials: false']),
     'Fetching the repository',
     'Checking out the ref',
-    ...group(`Run ${command}`, [paint(36)(command), 'shell: /usr/bin/bash -e {0}']),
+    ...group(`Run ${command}`, [paint('36;1')(command), 'shell: /usr/bin/bash -e {0}']),
     ...output,
     ...(exitCode ? [`##[error]Process completed with exit code ${exitCode}.`] : []),
     'Post job cleanup.',

@@ -19,6 +19,7 @@ const TOKENS = {
   'pending-soft': ['#FBF1D6', '#30280F'],
   'pending-dot': ['#B88400', '#E9BB52'],
   merged: ['#6B3FB5', '#BFA0F5'],
+  'merged-soft': ['#EFE8FA', '#2A2142'],
   brand: ['#F0654F', '#F0654F'],
   'code-keyword': ['#8A2C86', '#E6A3E3'],
   'code-string': ['#0D5C68', '#7FD4DE'],

@@ -5,7 +5,8 @@ const FIRST_IDEOGRAPHIC = '\u2E80';
 function emsOf(character: string): number {
   if (character >= FIRST_IDEOGRAPHIC) return 1;
   if (NARROW.includes(character)) return 0.34;
-  return WIDE.includes(character) ? 0.88 : 0.58;
+  if (WIDE.includes(character)) return 0.88;
+  return character === character.toLowerCase() ? 0.57 : 0.68;
 }
 
 /** About how wide a label is in IBM Plex Sans. Measuring it would draw one frame in the wrong layout. */
