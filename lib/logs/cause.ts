@@ -125,7 +125,7 @@ export function findCause(text: string, step: Span, marker: number | null): numb
     guess(LAST_WORDS_RULES, LAST_WORDS_LINES) ??
     nearest(search, named) ??
     guess(GENERIC_RULES, RECENT_LINES) ??
-    reports[0]?.start ??
+    reports.find(({ rule }) => TEST_RULES.includes(rule))?.start ??
     null
   );
 }

@@ -1,6 +1,6 @@
 import { isEchoedScript, plainLine } from './line';
 import type { Rule } from './rules/rule';
-import { lineEndAt, linesWith, type Span } from './scan';
+import { lineEndAt, lineStartAt, linesWith, type Span } from './scan';
 
 /** Bounds the work on a log in which every line holds a clue. Half are from each end. */
 const MOST_CANDIDATES = 400;
@@ -46,6 +46,10 @@ export function createMatcher(text: string, span: Span): (rules: Rule[]) => Matc
     (byClue.get(rule.clue) ?? candidatesFor(rule.clue))
       .filter(({ line }) => rule.line.test(line))
       .filter(({ start }) => rule.next?.test(toolLineAt(text, lineEndAt(text, start) + 1)) ?? true)
+      .filter(
+        ({ start }) =>
+          start === 0 || !rule.notAfter?.test(plainLine(lineHeadAt(text, lineStartAt(text, start - 1)))),
+      )
       .map(({ start }) => ({ start, rule }));
 
   // A line that fits several rules belongs to the first.

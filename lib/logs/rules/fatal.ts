@@ -2,7 +2,7 @@ import type { Rule } from './rule';
 
 /** How programs and scripts word a complaint. A count such as "0 errors" is none. */
 export const TROUBLE =
-  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|can't|could not|couldn't|no such|not (?:found|set|allowed|installed|supported)|unexpected|unknown|unrecognized|unsupported|unauthorized|forbidden|denied|refused|timed out|exceed(?:s|ed)|mismatch|does(?: not|n't) (?:match|exist)|already exists|is required|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
+  /(?:^|[^\d\s] +|[[(])(?:error|failed|invalid|missing|unable|cannot|can't|could not|couldn't|no such|not (?:found|set|allowed|installed|supported|valid|accessible|authorized)|unexpected|unknown|unrecognized|unsupported|unauthorized|forbidden|denied|refused|timed out|exceed(?:s|ed)|mismatch|does(?: not|n't) (?:match|exist)|already exists|is required|out of date|outdated|not up.to.date|must|please (?:run|update|commit))(?![\w/=-]|\.\w|:? +\d)/i;
 
 /** The message with which a program or package manager gives up. */
 export const FATAL_RULES: Rule[] = [
@@ -18,6 +18,7 @@ export const FATAL_RULES: Rule[] = [
   },
   { clue: 'rror', line: /^\S+:\d+:in .+ \([\w:]+Error\)$/ },
   { clue: 'Traceback', line: /^Traceback \(most recent/, below: /^(?!subprocess)(?:\w+\.)+[A-Z]\w+: / },
+  { clue: '::', line: /^(?:[A-Z]\w+::)+[A-Z]\w+: \S/, next: /:\d+:in / },
   { clue: 'aborted!', line: /^\S*(?:rake|rails) aborted!$/, next: /^(?!Command failed)\S/ },
   { clue: '** (', line: /^\*\* \((?:[\w.]+Error|Mix|exit|EXIT)\b/ },
   { clue: '.php', line: /^In \S+\.php line \d+:$/ },
@@ -57,6 +58,7 @@ export const FATAL_RULES: Rule[] = [
   // Git and Docker
   { clue: 'CONFLICT', line: /^CONFLICT \(/ },
   { clue: 'rejected]', line: /^! \[(?:remote )?rejected\] / },
+  { clue: 'remote:', line: /^remote: (?:error|GitLab|Gitea|Forgejo): / },
   { clue: 'rror', line: /^(?:docker: )?Error response from daemon: / },
   { clue: 'ail', line: /\bfailed to solve: (?!.*did not complete successfully)/ },
   // Downloads and deployments
@@ -108,18 +110,18 @@ export const GENERIC_RULES: Rule[] = [
   { clue: '❌', line: /^❌ *\S/ },
   { clue: '✖', line: /^✖ \S/ },
   { clue: '✗', line: /^✗ \S/ },
-  { clue: ':', line: /^\S+\.[a-z]+:\d+(?::\d+:?|:)\s+(?!warn|note|info|in |\w*Warning)\S+\s+\S/i },
+  { clue: ':', line: /^\S+\.[a-z]+:\d+(?::\d+:?|:)\s+(?!warn|note|info|lint\/|in |\w*Warning)\S+\s+\S/i },
 ];
 
 /** Lines that report a success, only warn, or pass on the failure of something else, and so are never the cause. */
 export const RELAYED_FAILURES: RegExp[] = [
   /\b(?:exit(?:ed)?(?: with)?(?: error| exit| non-zero)? ?(?:code|status)|non-zero (?:exit|code)|exited (?:\(|with )\d)/i,
-  /\b(?:ELIFECYCLE|Command failed|Lifecycle script|run failed|Task failed|subcommand failed|could not compile)\b/,
+  /\b(?:ELIFECYCLE|[Cc]ommand failed|Lifecycle script|run failed|Task failed|subcommand failed|could not compile)\b/,
   /^(?:\S+ )?(?:build|job|tests?) fail(?:ed|ure)\b|\bsee (?:the )?(?:console output|logs?|above)\b/i,
   /^npm (?:ERR!|error) (?!code E|Missing script)|^\S*make\S*: \*\*\* \[|^(?:npm )?warn|^##\[(?:group|warning)\]/i,
   /^FAIL\s+\S+\s+(?:[\d.]+s|\[\w+ failed\])$|^FAILURE: Build failed/,
   /^The following build commands failed|^note: This error originates|^error: subprocess-exited/,
-  /^(?:[✓✔✅]|PASS|ok )|\b0 errors\b/,
+  /^(?:[✓✔✅]|PASS|ok )|\b0 errors\b|[Cc]ache (?:is )?not found/,
   /^❌\s+Failure - |\[runner\]: |^The operation was canceled|\bdid not complete successfully/,
   /^\[ERROR\] (?:-> \[Help|\[Help|To see the full|Re-run Maven|For more information|After correcting| *mvn )/,
 ];

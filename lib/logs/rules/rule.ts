@@ -5,6 +5,8 @@ export interface Rule {
   line: RegExp;
   /** What the following line must look like, where `line` alone could be anyone's. */
   next?: RegExp;
+  /** What the line before must not look like, with its indent. */
+  notAfter?: RegExp;
   /** Where `line` only names what failed: the first line below it that says why. */
   below?: RegExp;
   /** The same for a tool that prints the reason first: the nearest such line above. */

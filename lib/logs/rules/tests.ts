@@ -2,6 +2,8 @@ import type { Rule } from './rule';
 
 const THROWN = /^(?:[\w$]+[.:\\]+)*\w*(?:Error|Exception|Failure|Failed\w*)\b(?: \[\w+\])?(?::|$| at )/;
 const EXPECTED = /\b(?:expect|assert|error|exception|timed? ?out|must|should)|[a-z](?:Error|Exception)\b/i;
+/** In TAP, the result that follows only repeats that one of its subtests failed. */
+const END_OF_SUBTESTS = /^ +1\.\.\d+$/;
 const ANY_TEXT = /[A-Za-z]{2}/;
 const GO_REPORT = /^(?:\S+\.go:\d+: \S|Error: {2,}|panic: )/;
 
@@ -20,7 +22,7 @@ export const TEST_RULES: Rule[] = [
   { clue: '›', line: /^\d+\) (?:\[.+\] › )?\S+:\d+:\d+ › /, below: EXPECTED },
   // node:test, TAP (tape, Bats, Test::More), AVA, Karma, Bun, Deno
   { clue: 'ail', line: /^✖ failing tests:/, below: THROWN },
-  { clue: 'not ok', line: /^not ok \d+\b(?!.*# (?:TODO|SKIP))/, below: EXPECTED },
+  { clue: 'not ok', line: /^not ok \d+\b(?!.*# (?:TODO|SKIP))/, notAfter: END_OF_SUBTESTS, below: EXPECTED },
   { clue: 'ail', line: /^# +Failed test\b/ },
   { clue: 'ail', line: /^✘ \[fail\]: / },
   { clue: 'FAIL', line: /^(?:Chrome|Firefox|Safari|Headless)\b.*\) (?!.*Executed \d).+ FAILED$/ },

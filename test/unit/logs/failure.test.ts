@@ -113,6 +113,7 @@ describe('the likely cause', () => {
     ['a passing job that printed an exception', ['TypeError: expected by the test', ...passing(3)]],
     ['a passed test that is named after trouble', ['  ✓ rejects an invalid serial', EXIT]],
     ['a cancelled job', ['Error: retrying', '##[error]The operation was canceled.']],
+    ["a linter's warning", ['zone.ts:4:7 lint/style/useConst ━━━━', '', '  ! Use const.', EXIT]],
     ['an empty log', []],
   ])('is absent for %s', (_, lines) => {
     expect(locateFailure(logOf(lines)).causeLine).toBeNull();

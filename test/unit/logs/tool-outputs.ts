@@ -232,6 +232,20 @@ Caused by:
     load_zones()
   File "zones.py", line 2, in load_zones
 »dns.zone.NoSOA: the zone has no SOA record`,
+  'a TAP suite': `    not ok 1 - resolves
+      ---
+»      error: '1 == 2'
+      ...
+    ok 2 - caches
+    1..2
+not ok 1 - zones
+  ---
+  error: '1 subtest failed'`,
+  'a Ruby exception of any name': `»Zone::Unsigned: sign it first
+/src/zone.rb:4:in 'serve'`,
+  'git push': `»remote: error: main is protected
+To git.example.test:home/zones.git
+ ! [remote rejected] main -> main (pre-receive hook declined)`,
   rake: `rake aborted!
 »Don't know how to build task 'zones'`,
   perl: `»Odd serial at lib/Zone.pm line 4.
