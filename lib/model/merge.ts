@@ -55,7 +55,8 @@ export function mergeBlockersOf(pull: PullRequest, rules?: MergeRules, reviews?:
   if (missing > 0) blockers.push({ kind: 'approvals', count: missing });
   if (rules.behind === 'blocking') blockers.push({ kind: 'behind', isCertain: true });
   if (rules.isBlocked && blockers.length === 0) blockers.push({ kind: 'protected' });
-  if (rules.behind === 'yes') blockers.push({ kind: 'behind', isCertain: false });
+  // A branch with a conflict is always behind.
+  if (rules.behind === 'yes' && basic !== 'conflict') blockers.push({ kind: 'behind', isCertain: false });
   if (!rules.mayMerge) blockers.push({ kind: 'noPermission' });
   return blockers;
 }

@@ -1,4 +1,4 @@
-import { action, actionBar, button, refreshPull, sheet, shown, tab, textbox } from './support/find';
+import { action, actionBar, button, refreshPull, sheet, shown, textbox } from './support/find';
 import { expect, test } from './support/fixtures';
 
 const WRITE = /^(POST|PUT) /;

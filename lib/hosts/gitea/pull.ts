@@ -5,7 +5,7 @@ import type { ClientParts } from '../client';
 import { recall, remember } from '../memory';
 import { encodeSegment, pullPath } from '../paths';
 import { readJson, readUntil } from '../read';
-import { flag, numberOrNull, orNull, text, textOrNull } from '../wire';
+import { numberOrNull, orNull, text, textOrNull } from '../wire';
 import { person } from './wire';
 
 const CONFLICT_PAUSES_MS = [500, 1000];

@@ -4,7 +4,7 @@ import { basicsOf, sharedBasicsSchema, stateOf } from '../basics';
 import type { ClientParts } from '../client';
 import { encodeSegment, pullPath } from '../paths';
 import { readJson } from '../read';
-import { arrayOf, flag, numberOrNull, orNull, text, textOrNull } from '../wire';
+import { arrayOf, numberOrNull, orNull, text } from '../wire';
 import { person } from './wire';
 
 export const basicsSchema = sharedBasicsSchema.extend({

@@ -66,7 +66,10 @@ test.each([
 test('a blocked merge names each known reason, and a rule only when none is known', () => {
   const rules = { mayMerge: true, requiredApprovals: 0, unmetChecks: [], behind: 'yes', isBlocked: true };
   const reviews = reviewsOf(by('tern', 'approved'));
-  expect(mergeBlockersOf(pull, rules, reviews)).toEqual([{ kind: 'protected' }]);
+  expect(mergeBlockersOf(pull, rules, reviews)).toEqual([
+    { kind: 'protected' },
+    { kind: 'behind', isCertain: false },
+  ]);
   expect(
     mergeBlockersOf(
       pull,
