@@ -119,7 +119,7 @@ for (const status of [403, 429] as const) {
     const resetAt = Math.ceil(Date.now() / 60_000 + 10) * 60_000;
     const lift = github.fail({ kind: 'rateLimit', status, quota: 'search', resetAt });
     await button(page, 'Refresh').tap();
-    await expect(shown(page, 'It resets at')).toContainText(new Date(resetAt).toTimeString().slice(0, 5));
+    await expect(shown(page, 'It resets at')).toContainText(new Date(resetAt).toISOString().slice(11, 16));
 
     await row(page, 'Still writable').tap();
     await action(page, 'Approve').tap();
