@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CiDot } from '@/components/ui/ci-dot';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

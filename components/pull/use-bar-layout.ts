@@ -10,7 +10,7 @@ const GUTTERS = 24;
 const GAPS = 10;
 /** The room around a caption and around a label. */
 const ROOMY = { caption: 9, label: 18 };
-const TIGHT = { caption: 7, label: 12 };
+const TIGHT = { caption: 6, label: 12 };
 
 const total = (widths: Record<string, number>) => Object.values(widths).reduce((sum, width) => sum + width);
 

@@ -7,7 +7,8 @@ import { TONES } from './tag';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const PADDING = 22;
+/** A segment's border and padding, with a little to spare. */
+const PADDING = 20;
 const GUTTERS = 32;
 
 interface Props<Value> {
@@ -53,7 +54,7 @@ export function Segmented<Value extends string>({
               disabledReason={option.disabledReason}
               onPress={() => onChange(option.value)}
               placement="grow"
-              className={`min-h-11 justify-center rounded-control border-[3px] border-sunken px-2 py-1 ${isChosen ? chosen.box : 'bg-sunken'}`}
+              className={`min-h-11 justify-center rounded-control border-[3px] border-sunken px-1.5 py-1 ${isChosen ? chosen.box : 'bg-sunken'}`}
             >
               <Text
                 face={isChosen ? 'semibold' : 'medium'}
