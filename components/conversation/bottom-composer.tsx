@@ -15,6 +15,8 @@ import { useCommentComposer } from './use-composer';
 const ONE_LINE = 44;
 /** Four lines. Beyond them the box scrolls, so that it fits above the keyboard of the smallest phone. */
 const TALLEST = 107;
+/** Any larger and the placeholder would not fit. The full editor follows the system all the way. */
+const LARGEST_SCALE = 2;
 
 const styles = StyleSheet.create({
   input: { flex: 1, maxHeight: TALLEST, paddingLeft: 14, paddingTop: 11, paddingBottom: 11 },
@@ -40,6 +42,7 @@ export function BottomComposer({ pull }: { pull: PullRef }) {
         <View className="flex-row items-end rounded-control border border-line bg-canvas">
           <Input
             multiline
+            maxFontSizeMultiplier={LARGEST_SCALE}
             label={t('conversation.addComment')}
             placeholder={t('conversation.addComment')}
             value={text}

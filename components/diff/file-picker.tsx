@@ -12,6 +12,7 @@ import { SearchBox } from '@/components/ui/search-box';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsCramped } from '@/components/ui/use-is-cramped';
 import type { FileDiff } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import { useThread } from '@/lib/queries/pull-reads';
@@ -31,6 +32,7 @@ interface RowProps {
 
 const FileRow = memo(function FileRow({ file, comments, isCurrent, isViewed, onChoose }: RowProps) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { additions, deletions } = file;
   const { folder, name } = splitPath(file.path);
   const spoken = [
@@ -46,9 +48,9 @@ const FileRow = memo(function FileRow({ file, comments, isCurrent, isViewed, onC
       label={spoken.filter(Boolean).join(', ')}
       accessibilityState={{ selected: isCurrent }}
       onPress={() => onChoose(file.path)}
-      className={`min-h-14 flex-row items-center gap-2 border-b border-line px-4 py-2 ${isCurrent ? 'bg-accent-soft' : 'bg-surface'}`}
+      className={`min-h-14 flex-row flex-wrap content-center items-center gap-x-2 border-b border-line px-4 py-2 ${isCurrent ? 'bg-accent-soft' : 'bg-surface'}`}
     >
-      <View className="flex-1">
+      <View className={isCramped ? 'w-full' : 'flex-1'}>
         <Text face="medium" color={isViewed ? 'muted' : 'ink'}>
           {name}
         </Text>

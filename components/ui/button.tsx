@@ -42,7 +42,7 @@ export function Button({
       {...props}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      placement={className}
+      placement={`max-w-full ${className ?? ''}`}
       className={`min-w-11 flex-row items-center justify-center gap-2 rounded-control py-1.5 ${size} ${box}`}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon icon={icon} color={color} size={18} />}

@@ -45,7 +45,7 @@ async function send(job: Job): Promise<boolean> {
   }
 }
 
-/** Delivers one event, and says how it went. */
+/** Delivers one event. */
 export async function deliver(job: Job) {
   // The first try goes out at once.
 -  const tries = 1;
