@@ -67,12 +67,17 @@ export class App {
     return this.page.evaluate(() => ({ ...localStorage }));
   }
 
+  /** The system's theme. */
+  async setTheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await this.page.emulateMedia({ colorScheme });
+    await expect(this.page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+  }
+
   /** Writes NAME-light.png and NAME-dark.png to SCREENSHOT_DIR, or else to test-results/screenshots. */
   async screenshots(name: string): Promise<void> {
     const folder = process.env.SCREENSHOT_DIR ?? join(test.info().project.outputDir, 'screenshots');
     for (const colorScheme of ['dark', 'light'] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await expect(this.page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+      await this.setTheme(colorScheme);
       await this.page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
     }
   }
