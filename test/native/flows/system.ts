@@ -91,6 +91,7 @@ describe('refreshing', () => {
   it('disables writes in airplane mode, and tells a screen reader why', async () => {
     await openSample();
     setNetwork({ isConnected: false });
+    await see(/^Offline · updated/);
     const approve = screen.getByRole('button', { name: 'Approve', disabled: true });
     expect(approve).toHaveProp('accessibilityHint', 'Offline');
     setNetwork({ isConnected: true });
@@ -209,6 +210,11 @@ describe('the screen', () => {
 
   it('turns classes, plain styles and the system’s own parts dark together', async () => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    // NativeWind subscribes while it renders, so it also updates what React began and dropped in earlier tests.
+    const { error } = console;
+    jest.spyOn(console, 'error').mockImplementation((...parts) => {
+      if (!`${parts[0]}`.includes("hasn't mounted yet")) error(...parts);
+    });
     await launch(addFakeHost('github'));
     await tap('Settings', 'tab');
     for (const [choice, { ink, canvas }] of [

@@ -47,12 +47,12 @@ configure({ asyncUtilTimeout: 15_000 });
 StyleSheet.registerCompiled(JSON.parse(process.env.COMPILED_CLASSES!));
 
 let complaints: string[] = [];
-// NativeWind reports a component that it had to remount through `log`.
-for (const level of ['error', 'warn', 'log'] as const) {
-  console[level] = (...parts) => void complaints.push(format(...parts));
-}
 
 beforeEach(async () => {
+  // NativeWind reports a component that it had to remount through `log`.
+  for (const level of ['error', 'warn', 'log'] as const) {
+    console[level] = (...parts) => void complaints.push(format(...parts));
+  }
   resetInternet();
   keychain.clear();
   keyboard.useKeyboardState.setState({ isVisible: false, height: 0 });
