@@ -55,7 +55,7 @@ export function reviewersVerdict(reviews: Reviews): Verdict | 'none' {
 
 export interface MyReview {
   verdict: Verdict | 'none';
-  /** The commit of my latest review of any kind. */
+  /** The commit of my verdict, or else of my last comment. On GitHub a mere reply is a review too. */
   lastCommitId: string | null;
   /** The head has moved since the verdict. */
   isOutdated: boolean;
@@ -69,7 +69,7 @@ export function myReviewOf(pull: PullRequest, reviews: Reviews, login: string | 
   const decisive = standingVerdicts(reviews).find(isMe) ?? last;
   return {
     verdict: decisive?.state === 'dismissed' ? 'commented' : (decisive?.state ?? 'none'),
-    lastCommitId: last?.commitId ?? null,
+    lastCommitId: decisive?.commitId ?? null,
     isOutdated: decisive !== undefined && decisive.commitId !== pull.headSha,
     isRequested: [...pull.awaiting, ...reviews.awaiting].some((asked) => isSameLogin(asked, login)),
   };

@@ -4,7 +4,7 @@ import { ciStateOf } from '@/lib/model/check';
 import { guestHost, guestHostOf } from '@/lib/model/guest';
 import { mergeBlockersOf, whyNotMergeable } from '@/lib/model/merge';
 import { searchPulls } from '@/lib/model/queue';
-import { isApproved } from '@/lib/model/review';
+import { isApproved, myReviewOf } from '@/lib/model/review';
 
 const pull = { state: 'open', draft: false, mergeable: true, isMine: false, headSha: 'new', awaiting: [] };
 const by = (login, state, more = {}) => ({
@@ -52,6 +52,11 @@ test.each([
   ],
 ])('with %s, Approved is %s', (_, expected, changes, items) => {
   expect(isApproved({ ...pull, ...changes }, reviewsOf(...items), 'me')).toBe(expected);
+});
+
+test('a reply after a push does not make the pushed commits count as reviewed', () => {
+  const reviews = reviewsOf(by('me', 'changes_requested', { commitId: 'old' }), by('me', 'commented'));
+  expect(myReviewOf(pull, reviews, 'me').lastCommitId).toBe('old');
 });
 
 test.each([
