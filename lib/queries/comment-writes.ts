@@ -1,6 +1,6 @@
 import { isSameLogin } from '../model/person';
 import type { PullRef, PullRequest } from '../model/pull';
-import type { NewLineComment } from '../model/review';
+import type { NewLineComment, NewReview } from '../model/review';
 import type { Comment, ThreadItem } from '../model/thread';
 import { clearSentDraft } from '../storage/drafts';
 import { threadRead } from './pull-reads';
@@ -18,6 +18,15 @@ const myCopies = (comments: Comment[], body: string, login: string | null) =>
 
 const lineCommentsOf = (thread: ThreadItem[]) =>
   thread.flatMap((item) => (item.type === 'lineThread' ? item.comments : []));
+
+/** Where a review's words are in the thread. Its summary may follow text that was begun on the website. */
+export function myCopiesOfReview(thread: ThreadItem[], { body, comments }: NewReview, login: string | null) {
+  if (comments[0]) return myCopies(lineCommentsOf(thread), comments[0].body, login);
+  return thread
+    .filter((item) => item.type === 'review' && essenceOf(item.body).endsWith(essenceOf(body)))
+    .filter(({ author }) => isSameLogin(author.login, login))
+    .map(({ id }) => id);
+}
 
 /** Clears the `comment` draft once it has arrived. */
 export const useSendComment = (pull: PullRef) =>

@@ -4,9 +4,10 @@ import type { PullRequest } from '../model/pull';
 import { isApproved, type NewReview, type Review, type Reviews } from '../model/review';
 import { clearSentDraft } from '../storage/drafts';
 import { hostById } from '../storage/hosts';
+import { myCopiesOfReview } from './comment-writes';
 import { updateRows } from './involved';
 import { keys } from './keys';
-import { detailRead, reviewsRead } from './pull-reads';
+import { detailRead, reviewsRead, threadRead } from './pull-reads';
 import { useRuntime, type Runtime } from './runtime';
 import { useWrite } from './write';
 
@@ -39,12 +40,17 @@ export function useSendReview(pull: PullRequest, onSent: (review: NewReview) => 
   const runtime = useRuntime();
   return useWrite(pull, {
     name: 'review',
+    draftOf: ({ body }: NewReview) => (body ? 'comment' : null),
     evidence: reviewsRead(pull),
     send: (client, review: NewReview, { unsent }) => client.review(pull, review, unsent),
-    traces(reviews, { verdict, body, comments }, login) {
+    async traces(reviews, review, login, look) {
+      const { verdict, body, comments } = review;
+      const hasText = body !== '' || comments.length > 0;
+      // Every reply and lone line comment is listed as such a review, so only its words tell this one.
+      if (verdict === 'commented' && hasText)
+        return myCopiesOfReview(await look(threadRead(pull)), review, login);
       // One bare approval looks like the next, and an earlier one does not answer a new request.
-      const isBare = verdict === 'approved' && !body && comments.length === 0;
-      if (isBare && !isApproved(pull, reviews, login)) return [];
+      if (verdict === 'approved' && !hasText && !isApproved(pull, reviews, login)) return [];
       return reviews.items
         .filter(({ author }) => isSameLogin(author.login, login))
         .filter(({ state }) => state === verdict)

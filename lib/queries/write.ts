@@ -10,13 +10,18 @@ import { keys } from './keys';
 import { refresh } from './refresh';
 import { useRuntime, type Runtime } from './runtime';
 
+/** What the host says now for a retry, and otherwise what was shown. */
+type Look = <T>(hostRead: HostRead<T>) => Promise<T>;
+
 interface Write<Input, Evidence> {
   name: string;
+  /** The draft that it sends, if that has another name. Emptying the draft ends the retry. */
+  draftOf?(input: Input): string | null;
   send(client: HostClient, input: Input, evidence: Evidence): Promise<unknown>;
   /** Where the write shows once it has arrived. */
   evidence: HostRead<Evidence>;
   /** The ids of whatever in the evidence looks like this write. */
-  traces(evidence: Evidence, input: Input, login: string | null): string[];
+  traces(evidence: Evidence, input: Input, login: string | null, look: Look): string[] | Promise<string[]>;
   /** Runs when the write has arrived, even if its screen has closed meanwhile. */
   onSent?(input: Input): void;
 }
@@ -34,16 +39,18 @@ async function sendOnce<Input, Evidence>(
 ) {
   const connection = runtime.connections.of(ref.hostId);
   const { host, client, isClosed } = connection;
-  const id = `${pullKey(ref)}/${write.name}`;
+  const id = `${pullKey(ref)}/${write.draftOf?.(input) ?? write.name}`;
   const content = JSON.stringify(input);
   const earlier = unanswered.get(id);
   const isRetry = earlier?.content === content;
 
-  const shown = isRetry ? undefined : runtime.queryClient.getQueryData<Evidence>(write.evidence.key);
   // Not read through its query, which is cancelled when the screen closes and then gives its old answer.
-  const { signal } = new AbortController();
-  const evidence = shown ?? (await write.evidence.read(client(), { connection, signal, runtime }));
-  const traces = write.traces(evidence, input, host.login);
+  const more = { connection, runtime, signal: new AbortController().signal };
+  const look: Look = async <T>({ key, read }: HostRead<T>) =>
+    (isRetry ? undefined : runtime.queryClient.getQueryData<T>(key)) ?? read(client(), more);
+
+  const evidence = await look(write.evidence);
+  const traces = await write.traces(evidence, input, host.login, look);
   if (!isRetry || traces.every((trace) => earlier.before.includes(trace))) {
     // Stored first, so that a retry after a crash also reads before it sends.
     if (!isClosed()) await unanswered.set(id, { content, before: traces });

@@ -1,4 +1,4 @@
-import { action, actionBar, button, refreshPull, sheet, shown, textbox } from './support/find';
+import { action, actionBar, button, radio, refreshPull, sheet, shown, textbox } from './support/find';
 import { expect, test } from './support/fixtures';
 
 const WRITE = /^(POST|PUT) /;
@@ -79,6 +79,36 @@ test('fault 4: a write made anew is not taken for the retry of a lost one', asyn
   await textbox(page, 'Add a comment').fill('/retest');
   await button(page, 'Send').tap();
   await expect.poll(() => pull.comments).toHaveLength(2);
+});
+
+test('fault 4: another review of mine is not taken for the one being sent', async ({ app, page, github }) => {
+  const pull = github.pull({});
+  const bodies = () => pull.reviews.map(({ body }) => body);
+  async function submit(verdict, text, fault?) {
+    if (fault) github.fail({ kind: fault }, { match: WRITE });
+    await action(page, 'Request changes').tap();
+    await radio(sheet(page), verdict).tap();
+    await textbox(page, 'Summary').fill(text);
+    await button(page, 'Submit review').tap();
+    if (fault) {
+      await expect(sheet(page)).toContainText('The server did not answer');
+      github.clearFaults();
+      await button(sheet(page), 'Dismiss').tap();
+    }
+    await expect(sheet(page)).toBeHidden();
+  }
+  await app.openPull(github, pull);
+
+  await submit('Comment', 'A thought', 'drop');
+  pull.lineComment(github.login, { path: 'src/retry.ts', line: 4, body: 'An aside' });
+  await submit('Comment', 'A thought', 'dropAfterWrite');
+  await submit('Comment', 'A thought');
+  expect(bodies()).toEqual(['', 'A thought']);
+
+  await submit('Request changes', 'Not yet', 'dropAfterWrite');
+  await textbox(page, 'Add a comment').clear();
+  await submit('Request changes', 'Not yet');
+  expect(bodies().slice(2)).toEqual(['Not yet', 'Not yet']);
 });
 
 test('fault 4: leaving the screen during a retry sends nothing twice', async ({ app, page, github }) => {
