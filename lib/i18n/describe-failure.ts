@@ -25,8 +25,10 @@ export function describeFailure(failure: Failure): { title: string; detail: stri
     }
     case 'refused': {
       const { status, message } = failure;
-      if (status === 404)
-        return { title: message || t('failure.notFound'), detail: t('failure.notFoundDetail') };
+      if (status === 404) {
+        const title = /^(not found)?$/i.test(message) ? t('failure.notFound') : message;
+        return { title, detail: t('failure.notFoundDetail') };
+      }
       return {
         title: t(status >= 500 ? 'failure.serverError' : 'failure.refused'),
         detail: message || t('failure.status', { status }),
