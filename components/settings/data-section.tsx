@@ -7,6 +7,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DeviceRefusal } from '@/components/ui/failure';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
 import { deleteAllData } from '@/lib/queries/host-admin';
 import { useTurnOffPush } from '@/lib/queries/push';
 import { useRuntime } from '@/lib/queries/runtime';
@@ -18,10 +19,11 @@ export function DataSection() {
   const [isAsking, setAsking] = useState(false);
   const deletion = useMutation({
     async mutationFn() {
-      await turnOffPush();
+      const hasLeftRelay = await turnOffPush();
       await deleteAllData(runtime);
       setAsking(false);
       router.navigate('/');
+      if (!hasLeftRelay) showToast(t('push.oldRelayNotTold'));
     },
   });
 

@@ -103,14 +103,14 @@ export async function leaveRelay(services: Services): Promise<boolean> {
       .finally(() => clearTimeout(timer));
   });
   await removeSecrets(services.keychain, ['relay']);
-  return farewell;
+  return (await farewell) || !settings.registeredAt;
 }
 
 /** In this order no key is ever paired with another relay's address, whichever step fails. */
 export async function replaceRelay(services: Services, relayUrl: string, key: string) {
   const old = pushSetting.get();
   const isSame = old.relayUrl === relayUrl;
-  const hasLeftOld = isSame || (await leaveRelay(services)) || !old.registeredAt;
+  const hasLeftOld = isSame || (await leaveRelay(services));
   await saveSecret(services.keychain, 'relay', key);
   if (!isSame) await pushSetting.set({ ...NO_PUSH, enabled: old.enabled, relayUrl });
   return { hasLeftOld };

@@ -24,7 +24,7 @@ export const ERROR_MARKERS: Marker[] = [
 ];
 
 /** The start of each line in the span that is this marker, in order. */
-export function* markedLines(text: string, { clue, line }: Marker, span: Span): Generator<number> {
+function* markedLines(text: string, { clue, line }: Marker, span: Span): Generator<number> {
   for (const start of linesWith(text, clue, span)) {
     const raw = rawLineAt(text, start);
     if (line.test(plainLine(raw)) && !isEchoedScript(raw)) yield start;

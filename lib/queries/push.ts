@@ -36,10 +36,10 @@ export function useSaveRelay() {
   });
 }
 
-/** For deleting all data: an unreachable relay delays it by a few seconds at most. */
-export function useTurnOffPush(): () => Promise<void> {
+/** For deleting all data: an unreachable relay delays it by a few seconds at most, and gives false. */
+export function useTurnOffPush(): () => Promise<boolean> {
   const { services } = useRuntime();
-  return async () => void (await leaveRelay(services));
+  return () => leaveRelay(services);
 }
 
 /** Registers at each launch and with each new device token, and after a failure when a network appears. */

@@ -148,13 +148,19 @@ test('turning push off while the relay is down says so, and tells it at the next
   expect(await relayCalls(page)).toMatchObject([{ action: 'unregister', key: KEY }]);
 });
 
-test('Delete all data unregisters, and leaves neither address nor key', async ({ app, page, github }) => {
+test('Delete all data tells the relay or says that it could not, and leaves nothing of it', async ({
+  app,
+  page,
+  github,
+}) => {
   await app.launch([github], { path: '/settings' });
   await register(page);
+  await page.evaluate(() => pullfinch.pushRelay.failWith({ kind: 'unreachable' }));
   await page.getByRole('button', { name: 'Delete all data' }).tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete all data' }).tap();
   await expect(page.getByRole('button', { name: 'Browse public' })).toBeVisible();
   expect(await relayCalls(page)).toMatchObject([{ action: 'register' }, { action: 'unregister', key: KEY }]);
+  await expect(page.getByText('could not be told to stop')).toBeVisible();
 
   await app.restart();
   await expect(page.getByRole('button', { name: 'Browse public' })).toBeVisible();
