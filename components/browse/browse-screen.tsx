@@ -23,7 +23,7 @@ function RepoBrowser() {
     <Screen>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        className={isListing ? 'max-h-[50%] shrink-0 grow-0' : 'max-h-full grow'}
+        className={isListing ? 'max-h-[60%] shrink-0 grow-0' : 'max-h-full grow'}
       >
         <View className="w-full max-w-prose self-center">
           <LargeTitle title={t('browse.title')} />

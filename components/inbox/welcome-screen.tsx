@@ -4,10 +4,11 @@ import GitMerge from 'lucide-react-native/icons/git-merge';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Page, Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { BAR_TEXT_SCALE } from '@/lib/theme/type';
 
@@ -19,10 +20,11 @@ const POINTS = [
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Screen>
-      <Page className="gap-2.5">
-        <View className="grow justify-center gap-3 px-2 pb-16 pt-6">
+      <ScrollView contentContainerClassName="grow">
+        <View className="w-full max-w-prose grow justify-center gap-3 self-center px-6 pb-10 pt-6">
           <Image
             source={require('@/assets/mark.svg')}
             accessibilityLabel="Pullfinch"
@@ -46,9 +48,14 @@ export function WelcomeScreen() {
             </View>
           ))}
         </View>
+      </ScrollView>
+      <View
+        className="w-full max-w-prose gap-2.5 self-center px-4 pt-3"
+        style={{ paddingBottom: bottom + 16 }}
+      >
         <Button tone="primary" label={t('hosts.add')} onPress={() => router.push('/host')} />
         <Button label={t('inbox.welcome.browse')} onPress={() => router.navigate('/browse')} />
-      </Page>
+      </View>
     </Screen>
   );
 }

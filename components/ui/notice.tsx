@@ -33,7 +33,7 @@ export function Notice({ tone, icon, title, detail, action, isBanner }: Props) {
       aria-live="polite"
       className={`flex-row flex-wrap items-center justify-end pr-2 ${isBanner ? 'pl-4' : 'rounded-card py-1 pl-3.5'} ${box}`}
     >
-      <View className="min-w-44 flex-1 flex-row items-center gap-3 py-2 pr-1">
+      <View className="min-w-48 flex-1 flex-row items-center gap-3 py-2 pr-1">
         {icon && !isCramped && <Icon icon={icon} color={color} size={isBanner ? 18 : 22} />}
         <View className="flex-1">
           <Text size={isBanner ? 'detail' : 'body'} face="semibold" color={color}>

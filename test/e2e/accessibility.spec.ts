@@ -19,7 +19,7 @@ const HARD_CASES = [
 ] as const;
 
 /** Set it to a folder to get a picture of every stop. */
-const { SCREENSHOT_DIR } = process.env;
+const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR;
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 

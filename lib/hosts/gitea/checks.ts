@@ -57,7 +57,8 @@ function checkOf(row: z.infer<typeof statusSchema>, host: Host): Check {
     status: conclusion ? 'completed' : 'in_progress',
     conclusion,
     ...(isJob && JOB_OUTCOMES.get(row.description)),
-    summary: row.description,
+    // "Failing after 1m42s" only repeats the state and the duration.
+    summary: DURATION.test(row.description) ? '' : row.description,
     jobRef: isJob ? row.target_url : null,
     webUrl: ownLink ?? resolveWebUrl(row.target_url, host.baseUrl)?.href ?? null,
     annotationCount: 0,

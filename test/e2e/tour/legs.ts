@@ -35,7 +35,7 @@ async function tabs({ app, page, t, stop, tap, back, openTab, visitSheet, launch
   await radio(page, 'Codeberg').tap();
   await textbox(page, t('browse.repo')).fill('tidepool/missing');
   await tap(t('browse.show'));
-  await stop('browse-failed', shown(page, t('failure.notFoundDetail')));
+  await stop('browse-failed', page.getByRole('heading', { name: t('failure.notFound'), exact: true }));
   await textbox(page, t('browse.repo')).fill('tidepool/reader');
   await tap(t('browse.show'));
   await stop('browse', shown(page, t('browse.listing')));

@@ -69,7 +69,7 @@ it("reads a job's outcome and duration from its description, and lets no unknown
     ['failure', 'Has been cancelled', { conclusion: 'cancelled' }],
     ['success', 'Has been skipped', { conclusion: 'skipped' }],
     ['pending', 'Waiting to run', { status: 'queued' }],
-    ['error', 'Failing after 1h2m5s', { conclusion: 'failure', seconds: 3725 }],
+    ['error', 'Failing after 1h2m5s', { conclusion: 'failure', seconds: 3725, summary: '' }],
     ['warning', '', { conclusion: 'success' }],
     ['puzzled', '', { status: 'in_progress', conclusion: null }],
   ] as const;
