@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchBox } from '@/components/ui/search-box';
 import { Segmented } from '@/components/ui/segmented';
 import { LargeTitle } from '@/components/ui/title-bar';
+import { useInstantChoice } from '@/components/ui/use-instant-choice';
 import type { Host } from '@/lib/model/host';
 import type { PullSummary } from '@/lib/model/pull';
 import { isInQueue, QUEUES, searchPulls, type Queue } from '@/lib/model/queue';
@@ -24,6 +25,18 @@ const ALL_HOSTS = 'all';
 function ReadAhead({ load, pulls }: { load: HostLoad; pulls: PullSummary[] }) {
   useReadAhead(load, pulls);
   return null;
+}
+
+interface QueueTabsProps {
+  options: { value: Queue; label: string }[];
+  value: Queue;
+  onChange(queue: Queue): void;
+}
+
+function QueueTabs({ options, value, onChange }: QueueTabsProps) {
+  const { t } = useTranslation();
+  const [shown, choose] = useInstantChoice(value, onChange);
+  return <Segmented role="tab" label={t('inbox.queues')} options={options} value={shown} onChange={choose} />;
 }
 
 export function InboxScreen({ hosts }: { hosts: Host[] }) {
@@ -71,13 +84,7 @@ export function InboxScreen({ hosts }: { hosts: Host[] }) {
           </View>
         )}
         <View className="px-4 pb-1">
-          <Segmented
-            role="tab"
-            label={t('inbox.queues')}
-            options={queues}
-            value={queue}
-            onChange={setQueue}
-          />
+          <QueueTabs options={queues} value={queue} onChange={setQueue} />
         </View>
         <View className="min-h-2 pb-1">
           {hosts.length > 1 && (

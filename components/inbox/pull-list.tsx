@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
+import { useGradualList } from '@/components/ui/use-gradual-list';
 import { usePullToRefresh } from '@/components/ui/use-pull-to-refresh';
 import { pullKey, type PullSummary } from '@/lib/model/pull';
 import { PullRow, type RowView } from './pull-row';
 
 // New rows at the top should be seen, not scrolled past.
 const STAY_AT_TOP = { disabled: true };
+
+/** Short, because every mounted row asks its host for a status. */
+const DRAW_DISTANCE = 100;
 
 interface Props {
   pulls: PullSummary[];
@@ -53,7 +57,7 @@ export function PullList({ pulls, view, scrollKey, header, empty, isLoadingMore,
           ),
           [view],
         )}
-        drawDistance={120}
+        {...useGradualList(DRAW_DISTANCE)}
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}

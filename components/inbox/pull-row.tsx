@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeStanding } from '@/components/pull/standing';
+import { afterFrame } from '@/components/ui/after-frame';
 import { Avatar } from '@/components/ui/avatar';
 import { CiDot } from '@/components/ui/ci-dot';
 import { LineCounts } from '@/components/ui/line-counts';
@@ -15,18 +16,20 @@ import { ciStateOf } from '@/lib/model/check';
 import { mergeBlockersOf } from '@/lib/model/merge';
 import { pullName, refOf, type PullSummary } from '@/lib/model/pull';
 import type { Queue } from '@/lib/model/queue';
-import { useRowStatus } from '@/lib/queries/row-status';
+import { usePrefetchThread } from '@/lib/queries/pull-reads';
+import { useRowStatus, type RowStatus } from '@/lib/queries/row-status';
 import { useHost } from '@/lib/storage/hosts';
 import { rowTagOf } from './row-tag';
 
 export type RowView = Queue | 'browse';
 
-export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; view: RowView }) {
+const Row = memo(function Row({ status, view }: { status: RowStatus; view: RowView }) {
+  const { row, pull, checks, reviews, rules } = status;
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   const host = useHost(row.hostId);
   const asAuthor = view === 'mine';
-  const { pull, checks, reviews, rules } = useRowStatus(row, asAuthor);
+  const prefetchThread = usePrefetchThread();
 
   const ci = checks ? ciStateOf(checks.checks) : 'unknown';
   const tag = rowTagOf({ row, pull, reviews, login: host?.login ?? null, asAuthor });
@@ -57,10 +60,16 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
     </Text>
   );
 
+  function open() {
+    // The request leaves first, and travels while the screen is being built.
+    prefetchThread(row);
+    afterFrame(() => router.navigate({ pathname: '/pull', params }));
+  }
+
   return (
     <Touchable
       label={spoken.filter(Boolean).join(', ')}
-      onPress={() => router.navigate({ pathname: '/pull', params })}
+      onPress={open}
       className="gap-1 border-b border-line bg-surface px-4 py-3"
     >
       <View className="flex-row items-center gap-2">
@@ -92,4 +101,11 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
       )}
     </Touchable>
   );
+});
+
+export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; view: RowView }) {
+  const latest = useRowStatus(row, view === 'mine');
+  // Answers come for many rows at once, so they are drawn in the background. A recycled row cannot wait.
+  const deferred = useDeferredValue(latest);
+  return <Row status={deferred.row === row ? deferred : latest} view={view} />;
 });

@@ -23,6 +23,9 @@ const LEAST_HEIGHT_FOR_HEADER = 540;
 const Conversation = memo(ConversationTab);
 const Files = memo(FilesTab);
 const Checks = memo(ChecksTab);
+const Menu = memo(PullMenu);
+const Header = memo(PullHeader);
+const Actions = memo(PullActions);
 
 interface Props extends ShownPull {
   hostName?: string;
@@ -39,8 +42,9 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
   const isTyping = useIsTyping();
   const { height, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  usePrefetchFiles(pull);
+  const hasFiles = usePrefetchFiles(pull);
 
+  const noteReviewed = useCallback(() => setReviewed(true), []);
   const openLine = useCallback((range: LineRange) => {
     setTarget({ ...range });
     setTab('files');
@@ -54,9 +58,9 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
         subtitle={hasHeader ? hostName : pullName(pull)}
       >
         {hasReviewed && pull.state === 'open' && <NextButton pull={pull} tone="link" />}
-        <PullMenu pull={pull} />
+        <Menu pull={pull} />
       </TitleBar>
-      {hasHeader && <PullHeader pull={pull} titleLines={3} />}
+      {hasHeader && <Header pull={pull} titleLines={3} />}
       <SubTabs
         pull={pull}
         value={tab}
@@ -70,7 +74,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
         <TabPanel isShown={tab === 'conversation'}>
           <Conversation pull={pull} onOpenLine={openLine} />
         </TabPanel>
-        <TabPanel isShown={tab === 'files'}>
+        <TabPanel isShown={tab === 'files'} isExpected={hasFiles}>
           <Files pull={pull} target={target} />
         </TabPanel>
         <TabPanel isShown={tab === 'checks'}>
@@ -79,12 +83,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
       </View>
       {!write && <View className="bg-surface" style={{ height: bottom }} />}
       {write && (
-        <PullActions
-          pull={pull}
-          showNewCommits={showNewCommits}
-          hasBar={!isTyping}
-          onReviewed={() => setReviewed(true)}
-        />
+        <Actions pull={pull} showNewCommits={showNewCommits} hasBar={!isTyping} onReviewed={noteReviewed} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { CiDot } from '@/components/ui/ci-dot';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsCramped } from '@/components/ui/use-is-cramped';
+import { useInstantChoice } from '@/components/ui/use-instant-choice';
 import { ciStateOf } from '@/lib/model/check';
 import type { PullRequest } from '@/lib/model/pull';
 import { useCan } from '@/lib/queries/host-state';
@@ -21,9 +22,10 @@ interface Props {
   onChange(tab: SubTab): void;
 }
 
-export function SubTabs({ pull, value, onChange }: Props) {
+export function SubTabs({ pull, ...choice }: Props) {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
+  const [value, onChange] = useInstantChoice(choice.value, choice.onChange);
   const { readUnasked } = useCan(pull.hostId);
   const checks = useChecks(pull, { poll: useIsFocused() && readUnasked }).data?.checks;
   const ci = checks ? ciStateOf(checks) : 'unknown';
@@ -68,11 +70,18 @@ export function SubTabs({ pull, value, onChange }: Props) {
   );
 }
 
+interface PanelProps {
+  isShown: boolean;
+  /** Mounts it ahead of the tap. */
+  isExpected?: boolean;
+  children: ReactNode;
+}
+
 /** Mounts on first showing, then stays laid out while hidden, so that its list keeps its place. */
-export function TabPanel({ isShown, children }: { isShown: boolean; children: ReactNode }) {
+export function TabPanel({ isShown, isExpected, children }: PanelProps) {
   const [wasShown, setShown] = useState(isShown);
   if (isShown && !wasShown) setShown(true);
-  if (!wasShown) return null;
+  if (!wasShown && !isExpected) return null;
   return (
     <View
       role="tabpanel"

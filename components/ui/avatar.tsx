@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '@/lib/model/person';
 import { useConnection } from '@/lib/queries/host-state';
 import { Text } from './text';
 
 /** The initial shows until the picture loads, and stays when the picture is on a third party's server. */
-export function Avatar({ person, hostId }: { person: Person; hostId: string }) {
+export const Avatar = memo(function Avatar({ person, hostId }: { person: Person; hostId: string }) {
   const connection = useConnection(hostId);
-  const uri = person.avatarUrl && connection?.client().ownImageUrl(person.avatarUrl);
+  // An image view is the dearest part of a row, so it follows the row's first draw.
+  const isDrawn = useDeferredValue(true, false);
+  const uri = isDrawn && person.avatarUrl && connection?.client().ownImageUrl(person.avatarUrl);
   return (
     <View
       aria-hidden
@@ -27,4 +30,4 @@ export function Avatar({ person, hostId }: { person: Person; hostId: string }) {
       ) : null}
     </View>
   );
-}
+});

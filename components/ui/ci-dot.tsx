@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CiState } from '@/lib/model/check';
@@ -14,7 +15,7 @@ const LOOKS = {
   unknown: { box: 'bg-sunken', icon: null },
 };
 
-export function CiDot({ state, label }: { state: CiState | 'unknown'; label?: string }) {
+export const CiDot = memo(function CiDot({ state, label }: { state: CiState | 'unknown'; label?: string }) {
   const { t } = useTranslation();
   const { box, icon } = LOOKS[state];
   return (
@@ -27,4 +28,4 @@ export function CiDot({ state, label }: { state: CiState | 'unknown'; label?: st
       {icon && <Icon icon={icon} color="on-accent" size={11} strokeWidth={3.5} />}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 
@@ -25,7 +26,7 @@ interface Props {
   className?: string;
 }
 
-export function Tag({ label, tone = 'neutral', numberOfLines, className = '' }: Props) {
+export const Tag = memo(function Tag({ label, tone = 'neutral', numberOfLines, className = '' }: Props) {
   const { box, color } = TONES[tone];
   return (
     <View className={`shrink rounded-tag px-2 py-0.5 ${box} ${className}`}>
@@ -34,4 +35,4 @@ export function Tag({ label, tone = 'neutral', numberOfLines, className = '' }: 
       </Text>
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import type { ColorName } from '@/lib/theme/colors';
 import { faces, sizes } from '@/lib/theme/type';
-import { useColors } from '@/lib/theme/use-colors';
+import { inksOf, useColors } from '@/lib/theme/use-colors';
 
 const USUAL_FACE = {
   title: 'semibold',
@@ -23,10 +23,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ size = 'body', face = USUAL_FACE[size], color = 'ink', style, ...props }: Props) {
-  return (
-    <NativeText
-      style={[styles.text, sizes[size], faces[face], { color: useColors()[color] }, style]}
-      {...props}
-    />
-  );
+  const look = [styles.text, sizes[size], faces[face], inksOf(useColors())[color], style];
+  // NativeWind wraps every element in a component of its own, with classes or without, unless told not to.
+  return <NativeText style={look} {...props} {...(!props.className && { cssInterop: false })} />;
 }

@@ -7,6 +7,7 @@ import { healthOf, limitOn, networkStore, setHealth } from './health';
 /** `reserve` is the share of the host's quota that a read of this kind leaves for more urgent ones. */
 const PRIORITIES = {
   tap: { rank: 2, reserve: 0 },
+  refresh: { rank: 2, reserve: 0 },
   row: { rank: 1, reserve: 0.02 },
   ahead: { rank: 0, reserve: 0.25 },
 };
@@ -74,9 +75,13 @@ export function createGate(hostId: string, edge: Send, concurrency: number) {
     send(request: HttpRequest, priority: Priority): Promise<HttpReply> {
       if (!isRead(request) || refusalOf(request)) return attempt(request);
       const timeoutsBefore = timeouts;
-      const read = () =>
+      async function read() {
+        // A screenful of rows asks at once. Sent in one go, their requests would hold up the next frame.
+        if (priority !== 'tap') await new Promise((resume) => setTimeout(resume));
         // What waited behind a request that timed out shares its fate, instead of waiting as long again.
-        timeouts > timeoutsBefore ? Promise.reject(new HostError({ kind: 'unreachable' })) : attempt(request);
+        if (timeouts > timeoutsBefore) throw new HostError({ kind: 'unreachable' });
+        return attempt(request);
+      }
       return reads.add(read, { priority: PRIORITIES[priority].rank });
     },
 

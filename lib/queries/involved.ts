@@ -10,7 +10,7 @@ import {
 import { distinct } from '../model/queue';
 import { myReviewOf } from '../model/review';
 import { updateHost } from '../storage/hosts';
-import { keepOnDevice, type HostRead } from './host-query';
+import { keepOnDevice, restore, type HostRead } from './host-query';
 import { keys, type HostKey } from './keys';
 import type { Runtime } from './runtime';
 
@@ -40,9 +40,12 @@ export const involvedRead = (hostId: string): HostRead<InvolvedPulls> => ({
     const { host, client } = connections.of(hostId);
     const key = keys.involved(hostId);
     const known = queryClient.getQueryData<InvolvedPulls>(key)?.pulls;
-    const { pulls, gap } = await client({ signal }).listInvolved((rows) => {
-      if (!known && !signal.aborted) queryClient.setQueryData<InvolvedPulls>(key, { pulls: rows, gap: null });
-    });
+    const { pulls, gap } = await client({ signal, priority: known ? 'refresh' : 'tap' }).listInvolved(
+      (rows) => {
+        if (!known && !signal.aborted)
+          queryClient.setQueryData<InvolvedPulls>(key, { pulls: rows, gap: null });
+      },
+    );
     const confirmed = await Promise.all(
       pulls.map((row) =>
         settledHere.has(pullKey(row))
@@ -54,6 +57,13 @@ export const involvedRead = (hostId: string): HostRead<InvolvedPulls> => ({
     return { pulls: gap === 'incomplete' ? distinct([...confirmed, ...(known ?? [])]) : confirmed, gap };
   },
 });
+
+/** Lets the inbox's first render have its rows, and leaves them due for a refresh. */
+export async function restoreInvolved(runtime: Runtime, hostId: string): Promise<void> {
+  const queryKey = keys.involved(hostId);
+  await restore(runtime, queryKey, involvedPullsSchema, runtime.connections.of(hostId));
+  await runtime.queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}
 
 /** Shows the app's own write in every list at once. */
 export function updateRows(

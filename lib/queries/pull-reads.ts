@@ -83,6 +83,11 @@ export const useChecks = (
     refetchInterval: poll ? pollWhileRunning(CHECKS_POLL_MS) : false,
   });
 
+export function usePrefetchThread(): (ref: PullRef) => void {
+  const runtime = useRuntime();
+  return (ref) => void runtime.queryClient.prefetchQuery(hostQuery(runtime, threadRead(ref)));
+}
+
 export function useRefreshPull(ref: PullRef): () => Promise<void> {
   const runtime = useRuntime();
   return () => refresh(runtime, keys.pull(ref));

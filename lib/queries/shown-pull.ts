@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import type { PullRef, PullRequest } from '../model/pull';
 import { hostQuery, useHostQuery } from './host-query';
 import { useCan } from './host-state';
@@ -47,13 +47,19 @@ export function useShownPull(ref: PullRef) {
   return { query, pull, showNewCommits: hasNewCommits ? () => setHeld(latest) : null };
 }
 
-/** Fetches the diff while the conversation is being read. */
-export function usePrefetchFiles(pull: PullRequest): void {
+/** Fetches the diff while the conversation is being read, and tells when it has come. */
+export function usePrefetchFiles(pull: PullRequest): boolean {
+  const [hasCome, setCome] = useState(false);
   const isTime = useThread(pull).isSuccess;
   const runtime = useRuntime();
   const { readUnasked } = useCan(pull.hostId);
   useEffect(() => {
     if (!isTime || !readUnasked || !mayFetchDiffUnasked(pull)) return;
-    void runtime.queryClient.prefetchQuery(hostQuery(runtime, filesRead(pull)));
+    runtime.queryClient.fetchQuery(hostQuery(runtime, filesRead(pull))).then(
+      () => startTransition(() => setCome(true)),
+      // The Files tab asks again, and shows the failure.
+      () => {},
+    );
   }, [runtime, pull, isTime, readUnasked]);
+  return hasCome;
 }

@@ -2,15 +2,18 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { networkStore } from '../connections/health';
+import { hosts } from '../storage/hosts';
 import { openStorage } from '../storage/records';
 import { removeSecrets } from '../storage/secrets';
+import { restoreInvolved } from './involved';
 import { watchForRecovery } from './recovery';
 import { useRuntime, type Runtime } from './runtime';
 
-async function open({ services }: Runtime) {
+async function open(runtime: Runtime) {
   const { isNewInstall } = await openStorage();
   // iOS keeps an app's keychain entries when the app is deleted.
-  if (isNewInstall) await removeSecrets(services.keychain, 'all');
+  if (isNewInstall) await removeSecrets(runtime.services.keychain, 'all');
+  await Promise.all(hosts.list().map(({ id }) => restoreInvolved(runtime, id)));
 }
 
 /** Reads what is saved, and ties reads to the network's and the app's comings and goings. */
