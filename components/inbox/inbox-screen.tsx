@@ -113,7 +113,7 @@ export function InboxScreen({ hosts }: { hosts: Host[] }) {
             hasMore={inbox.hasMore}
           />
         }
-        isLoadingMore={queue === 'open' && loads.some(({ isLoading }) => isLoading)}
+        isLoadingMore={loads.some(({ isLoading }) => isLoading)}
         onMore={queue === 'open' && inbox.hasMore ? inbox.loadMore : undefined}
         onRefresh={refresh}
       />
