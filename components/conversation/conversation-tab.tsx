@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useGradualList } from '@/components/ui/use-gradual-list';
+import { GradualList } from '@/components/ui/gradual-list';
 import { usePullToRefresh } from '@/components/ui/use-pull-to-refresh';
 import type { LineRange } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
@@ -58,8 +58,7 @@ export function ConversationTab({ pull, onOpenLine }: Props) {
   return (
     <View className="flex-1">
       <View role="region" aria-label={t('conversation.title')} className="flex-1">
-        <FlashList
-          {...useGradualList()}
+        <GradualList
           ref={list}
           data={items}
           renderItem={renderItem}

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { GradualList } from '@/components/ui/gradual-list';
 import { Spinner } from '@/components/ui/spinner';
-import { useGradualList } from '@/components/ui/use-gradual-list';
 import { usePullToRefresh } from '@/components/ui/use-pull-to-refresh';
 import { pullKey, type PullSummary } from '@/lib/model/pull';
 import { PullRow, type RowView } from './pull-row';
@@ -47,7 +47,7 @@ export function PullList({ pulls, view, scrollKey, header, empty, isLoadingMore,
   );
   return (
     <View className="w-full max-w-prose flex-1 self-center border-t border-line">
-      <FlashList
+      <GradualList
         ref={list}
         data={pulls}
         keyExtractor={pullKey}
@@ -57,7 +57,7 @@ export function PullList({ pulls, view, scrollKey, header, empty, isLoadingMore,
           ),
           [view],
         )}
-        {...useGradualList(DRAW_DISTANCE)}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}

@@ -3,7 +3,6 @@ import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeStanding } from '@/components/pull/standing';
-import { afterFrame } from '@/components/ui/after-frame';
 import { Avatar } from '@/components/ui/avatar';
 import { CiDot } from '@/components/ui/ci-dot';
 import { LineCounts } from '@/components/ui/line-counts';
@@ -16,7 +15,7 @@ import { ciStateOf } from '@/lib/model/check';
 import { mergeBlockersOf } from '@/lib/model/merge';
 import { pullName, refOf, type PullSummary } from '@/lib/model/pull';
 import type { Queue } from '@/lib/model/queue';
-import { usePrefetchThread } from '@/lib/queries/pull-reads';
+import { useHeadStart } from '@/lib/queries/pull-reads';
 import { useRowStatus, type RowStatus } from '@/lib/queries/row-status';
 import { useHost } from '@/lib/storage/hosts';
 import { rowTagOf } from './row-tag';
@@ -29,7 +28,7 @@ const Row = memo(function Row({ status, view }: { status: RowStatus; view: RowVi
   const isCramped = useIsCramped();
   const host = useHost(row.hostId);
   const asAuthor = view === 'mine';
-  const prefetchThread = usePrefetchThread();
+  const headStart = useHeadStart();
 
   const ci = checks ? ciStateOf(checks.checks) : 'unknown';
   const tag = rowTagOf({ row, pull, reviews, login: host?.login ?? null, asAuthor });
@@ -61,9 +60,8 @@ const Row = memo(function Row({ status, view }: { status: RowStatus; view: RowVi
   );
 
   function open() {
-    // The request leaves first, and travels while the screen is being built.
-    prefetchThread(row);
-    afterFrame(() => router.navigate({ pathname: '/pull', params }));
+    headStart.conversation(row);
+    setTimeout(() => router.navigate({ pathname: '/pull', params }));
   }
 
   return (

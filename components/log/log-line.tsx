@@ -8,11 +8,17 @@ import { Icon } from '@/components/ui/icon';
 import { groupTitledBy, rawLineOf, type Fold, type LogDocument } from '@/lib/logs/document';
 import { markMatches, sliceRuns, styleLine, textOf } from '@/lib/logs/styled-line';
 import { faces, sizes } from '@/lib/theme/type';
-import { useColors } from '@/lib/theme/use-colors';
+import { inksOf, useColors } from '@/lib/theme/use-colors';
 import { DRAWN_CHARACTERS, ROW_PADDING, TARGET_HEIGHT } from './log-metrics';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: ROW_PADDING, paddingHorizontal: ROW_PADDING, borderLeftWidth: 3 },
+  row: {
+    flexDirection: 'row',
+    gap: ROW_PADDING,
+    paddingHorizontal: ROW_PADDING,
+    borderLeftWidth: 3,
+    borderLeftColor: 'transparent',
+  },
   groupTitle: { minHeight: TARGET_HEIGHT, alignItems: 'center' },
   gutter: { textAlign: 'right', flexShrink: 0 },
   // iOS keeps a bitmap as large as a text's frame, so the frame must not stretch across an unwrapped log.
@@ -41,20 +47,22 @@ interface Props {
 
 export const LogLine = memo(function LogLine({ log, line, isError, isSelected, isOpen, ...props }: Props) {
   const colors = useColors();
+  const inks = inksOf(colors);
   const { time, color, runs } = styleLine(rawLineOf(log, line));
   const hiddenCount = textOf(runs).length - DRAWN_CHARACTERS;
   const drawn = markMatches(hiddenCount > 0 ? sliceRuns(runs, 0, DRAWN_CHARACTERS) : runs, props.query);
   const group = groupTitledBy(log, line);
   const tone = isError ? 'danger' : 'accent';
-  const ground = {
-    backgroundColor: isError || isSelected ? colors[`${tone}-soft`] : 'transparent',
-    borderLeftColor: isSelected ? colors[tone] : 'transparent',
-  };
+  const ground = [
+    (isError || isSelected) && { backgroundColor: colors[`${tone}-soft`] },
+    isSelected && { borderLeftColor: colors[tone] },
+  ];
   const match = { color: colors['on-accent'], backgroundColor: colors.pending };
 
   return (
     <>
       <Pressable
+        cssInterop={false}
         role={group && 'button'}
         aria-expanded={isOpen}
         aria-current={isSelected || undefined}
@@ -65,15 +73,19 @@ export const LogLine = memo(function LogLine({ log, line, isError, isSelected, i
         style={[styles.row, group && styles.groupTitle, ground]}
       >
         <Text
-          style={[sizes.code, faces.mono, styles.gutter, { color: colors.muted, minWidth: props.gutter }]}
+          cssInterop={false}
+          style={[sizes.code, faces.mono, styles.gutter, inks.muted, { minWidth: props.gutter }]}
         >
           {props.showsTime ? `${line + 1} ${time ?? '--:--:--'}` : line + 1}
         </Text>
         {group && <Icon icon={isOpen ? ChevronDown : ChevronRight} color="muted" size={14} />}
-        <Text style={[sizes.code, faces.mono, styles.text, { color: colors[isError ? 'danger' : color] }]}>
+        <Text
+          cssInterop={false}
+          style={[sizes.code, faces.mono, styles.text, inks[isError ? 'danger' : color]]}
+        >
           {drawn.map((run, index) =>
             run.isMatch || run.color ? (
-              <Text key={index} style={run.isMatch ? match : { color: colors[run.color ?? color] }}>
+              <Text key={index} cssInterop={false} style={run.isMatch ? match : inks[run.color ?? color]}>
                 {run.text}
               </Text>
             ) : (

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { startTransition, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GradualList } from '@/components/ui/gradual-list';
 import { foldAt, groupTitledBy, type LogDocument, type StepFold } from '@/lib/logs/document';
 import { lineOfRow, rowIndexOf, type LogRow } from '@/lib/logs/rows';
 import { LogLine } from './log-line';
@@ -37,7 +38,7 @@ function isInView(list: FlashListRef<LogRow>, index: number): boolean {
 
 export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTopStep }: Props) {
   const { t } = useTranslation();
-  const { rows, open, selected, jump } = place;
+  const { rows, open, selected, jump, select, toggleFold } = place;
   const list = useRef<FlashListRef<LogRow>>(null);
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -113,26 +114,28 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
     return () => clearTimeout(timer);
   }, [loadedKey, mount.key]);
 
-  function renderRow({ item: row }: { item: LogRow }) {
-    if (typeof row !== 'number')
-      return <StepRow step={row} isOpen={open.has(row)} onPress={place.toggleFold} />;
-    const group = groupTitledBy(log, row);
-    return (
-      <LogLine
-        log={log}
-        line={row}
-        gutter={metrics.gutter}
-        showsTime={showsTime}
-        query={query}
-        isError={errors.has(row)}
-        isSelected={row === selected}
-        isOpen={group && open.has(group)}
-        onSelect={place.select}
-        onToggle={place.toggleFold}
-        onShowWhole={setWholeLine}
-      />
-    );
-  }
+  const renderRow = useCallback(
+    ({ item: row }: { item: LogRow }) => {
+      if (typeof row !== 'number') return <StepRow step={row} isOpen={open.has(row)} onPress={toggleFold} />;
+      const group = groupTitledBy(log, row);
+      return (
+        <LogLine
+          log={log}
+          line={row}
+          gutter={metrics.gutter}
+          showsTime={showsTime}
+          query={query}
+          isError={errors.has(row)}
+          isSelected={row === selected}
+          isOpen={group && open.has(group)}
+          onSelect={select}
+          onToggle={toggleFold}
+          onShowWhole={setWholeLine}
+        />
+      );
+    },
+    [log, open, metrics, showsTime, query, errors, selected, select, toggleFold],
+  );
 
   return (
     <View role="region" aria-label={t('log.title')} className="flex-1 bg-surface">
@@ -143,7 +146,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ minWidth: '100%', width: wraps ? '100%' : wideWidth }}
       >
-        <FlashList
+        <GradualList
           key={mount.key}
           ref={list}
           data={rows}
@@ -152,7 +155,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
           getItemType={typeOf}
           initialScrollIndex={mount.firstRow}
           keyboardShouldPersistTaps="handled"
-          onLoad={() => setLoadedKey(mount.key)}
+          onLoad={() => startTransition(() => setLoadedKey(mount.key))}
           onScroll={notePlace}
         />
       </ScrollView>

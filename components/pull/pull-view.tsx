@@ -10,6 +10,7 @@ import { TitleBar } from '@/components/ui/title-bar';
 import type { LineRange } from '@/lib/model/diff';
 import { pullName } from '@/lib/model/pull';
 import { useCan } from '@/lib/queries/host-state';
+import { useHeadStart } from '@/lib/queries/pull-reads';
 import { usePrefetchFiles, type ShownPull } from '@/lib/queries/shown-pull';
 import { NextButton } from './next-button';
 import { PullActions } from './pull-actions';
@@ -42,6 +43,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
   const isTyping = useIsTyping();
   const { height, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  const headStart = useHeadStart();
   const hasFiles = usePrefetchFiles(pull);
 
   const noteReviewed = useCallback(() => setReviewed(true), []);
@@ -66,6 +68,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
         value={tab}
         onChange={(chosen) => {
           Keyboard.dismiss();
+          if (chosen === 'files') headStart.files(pull);
           setTab(chosen);
         }}
       />

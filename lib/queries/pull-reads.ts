@@ -6,7 +6,7 @@ import { mergeRulesSchema, type MergeRules } from '../model/merge';
 import { pullRequestSchema, refOf, type PullRef, type PullRequest } from '../model/pull';
 import { reviewsSchema, type Reviews } from '../model/review';
 import { threadItemSchema, type ThreadItem } from '../model/thread';
-import { useHostQuery, type HostQueryOptions, type HostRead } from './host-query';
+import { hostQuery, useHostQuery, type HostQueryOptions, type HostRead } from './host-query';
 import { keys } from './keys';
 import { refresh } from './refresh';
 import { useRuntime } from './runtime';
@@ -83,9 +83,18 @@ export const useChecks = (
     refetchInterval: poll ? pollWhileRunning(CHECKS_POLL_MS) : false,
   });
 
-export function usePrefetchThread(): (ref: PullRef) => void {
+/** For a tap: the request leaves first, and travels while the screen that wants it is being built. */
+export function useHeadStart() {
   const runtime = useRuntime();
-  return (ref) => void runtime.queryClient.prefetchQuery(hostQuery(runtime, threadRead(ref)));
+  const start = <T>(hostRead: HostRead<T>) =>
+    void runtime.queryClient.prefetchQuery(hostQuery(runtime, hostRead));
+  return {
+    conversation(ref: PullRef) {
+      start(threadRead(ref));
+      start(detailRead(ref));
+    },
+    files: (pull: PullRequest) => start(filesRead(pull)),
+  };
 }
 
 export function useRefreshPull(ref: PullRef): () => Promise<void> {

@@ -36,7 +36,7 @@ function hasCountsOf(pull: PullRequest, files: FileDiff[]): boolean {
 export async function listFiles(parts: ClientParts, pull: PullRequest): Promise<FileDiff[]> {
   const url = `${pullPath(pull)}.diff`;
   // Asking for both at once saves a round trip. The counts catch a ref that moved between the two answers.
-  const [isAtHead, files] = await Promise.all([isDiffAtHead(parts, pull), readDiff(parts, url)]);
+  const [files, isAtHead] = await Promise.all([readDiff(parts, url), isDiffAtHead(parts, pull)]);
   if (pull.state !== 'open' || (isAtHead && hasCountsOf(pull, files))) return files;
 
   async function hasCaughtUp() {
