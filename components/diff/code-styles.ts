@@ -1,7 +1,7 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palettes, type ColorName, type Colors } from '@/lib/theme/colors';
 import { FONTS, sizes } from '@/lib/theme/type';
-import { useColors } from '@/lib/theme/use-colors';
+import { inksOf, useColors } from '@/lib/theme/use-colors';
 
 const CODE = { ...StyleSheet.flatten(sizes.code), fontFamily: FONTS.mono };
 
@@ -11,7 +11,6 @@ export const GUTTER_PADDING = 6;
 
 function stylesOf(colors: Colors) {
   const row = (color: ColorName) => ({ flexDirection: 'row', backgroundColor: colors[color] }) as const;
-  const inks = Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]));
   return {
     row: StyleSheet.create({
       '+': row('success-soft'),
@@ -26,7 +25,7 @@ function stylesOf(colors: Colors) {
       ' ': {},
       invisible: { backgroundColor: colors['pending-soft'] },
     }),
-    ink: StyleSheet.create(inks as Record<ColorName, TextStyle>),
+    ink: inksOf(colors),
     ...StyleSheet.create({
       gutter: { ...CODE, color: colors.muted, flexShrink: 0, paddingHorizontal: GUTTER_PADDING },
       // iOS gives a text a bitmap of its frame's size, so the frame is only as wide as the text.

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, Platform, useWindowDimensions } from 'react-native';
+import { GradualList } from '@/components/ui/gradual-list';
 import { holds, keyOf, pointAt, type Note, type Row } from '@/lib/diff/rows';
 import type { LinePoint } from '@/lib/model/diff';
 import { COLUMN_WIDTH, GUTTER_PADDING } from './code-styles';
@@ -14,8 +14,6 @@ const MOST_ROWS_UNWINDOWED = 80;
 const FILL = { flex: 1 };
 /** Leaves the last lines clear of the selection bar. */
 const CONTENT = { paddingBottom: 72 };
-/** The default of two suits cards. With rows this low it would take many layout passes to fill a screen. */
-const FIRST_BATCH = { initialDrawBatchSize: 8 };
 
 const typeOf = ({ type }: Row<Note>) => type;
 
@@ -99,11 +97,10 @@ export function DiffList<N extends Note>({ rows, renderRow, columns, target, lay
       })}
     >
       {isWindowed ? (
-        <FlashList
+        <GradualList
           {...common}
           getItemType={typeOf}
           initialScrollIndex={first.index}
-          overrideProps={FIRST_BATCH}
           onLoad={() => first.isShort && keepTopLine()}
         />
       ) : (

@@ -7,6 +7,7 @@ import { useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
+import { useInstantChoice } from '@/components/ui/use-instant-choice';
 import type { FileDiff } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import { useViewed } from '@/lib/storage/viewed';
@@ -24,8 +25,9 @@ interface Props {
 }
 
 /** Viewed comes first, which keeps it at the other end of the screen from Approve. */
-export function FilePager({ pull, file, files, allFiles, onChoose }: Props) {
+export function FilePager({ pull, file: drawn, files, allFiles, onChoose }: Props) {
   const { t } = useTranslation();
+  const [file, step] = useInstantChoice(drawn, ({ path }) => onChoose(path));
   const [isPicking, setPicking] = useState(false);
   const { drafts } = useContext(DraftingContext);
   const fits = usePagerRoom(files.length);
@@ -44,7 +46,7 @@ export function FilePager({ pull, file, files, allFiles, onChoose }: Props) {
   const index = files.indexOf(file);
   const place = { position: index + 1, total: files.length };
   const stepTo = (other?: FileDiff) =>
-    ({ color: 'accent', disabled: !other, onPress: () => other && onChoose(other.path) }) as const;
+    ({ color: 'accent', disabled: !other, onPress: () => other && step(other) }) as const;
   return (
     <>
       {fits('', drafts.length > 0 ? 44 : 0) ? (

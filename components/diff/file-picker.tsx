@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Search from 'lucide-react-native/icons/search';
@@ -6,6 +5,7 @@ import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
+import { GradualList } from '@/components/ui/gradual-list';
 import { Icon } from '@/components/ui/icon';
 import { LineCounts } from '@/components/ui/line-counts';
 import { SearchBox } from '@/components/ui/search-box';
@@ -125,7 +125,7 @@ export function FilePicker({ pull, files, index, isViewed, onChoose, onClose }: 
         <EmptyState icon={Search} title={t('diff.picker.noMatch')} detail={t('diff.picker.noMatchDetail')} />
       )}
       {found.length > 0 && search !== null && (
-        <FlashList
+        <GradualList
           key={search}
           data={found}
           keyExtractor={({ path }) => path}

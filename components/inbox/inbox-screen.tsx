@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -39,12 +39,17 @@ function QueueTabs({ options, value, onChange }: QueueTabsProps) {
   return <Segmented role="tab" label={t('inbox.queues')} options={options} value={shown} onChange={choose} />;
 }
 
-export function InboxScreen({ hosts }: { hosts: Host[] }) {
+interface ViewProps {
+  hosts: Host[];
+  inbox: ReturnType<typeof useInbox>;
+  queue: Queue;
+  onQueue(queue: Queue): void;
+}
+
+const InboxView = memo(function InboxView({ hosts, inbox, queue, onQueue }: ViewProps) {
   const { t } = useTranslation();
-  const [queue, setQueue] = useState<Queue>('review');
   const [chosenHost, setChosenHost] = useState(ALL_HOSTS);
   const [search, setSearch] = useState<string | null>(null);
-  const inbox = useInbox(hosts, queue === 'open');
 
   const filter = hosts.some(({ id }) => id === chosenHost) ? chosenHost : ALL_HOSTS;
   const isShown = (hostId: string) => filter === ALL_HOSTS || filter === hostId;
@@ -84,7 +89,7 @@ export function InboxScreen({ hosts }: { hosts: Host[] }) {
           </View>
         )}
         <View className="px-4 pb-1">
-          <QueueTabs options={queues} value={queue} onChange={setQueue} />
+          <QueueTabs options={queues} value={queue} onChange={onQueue} />
         </View>
         <View className="min-h-2 pb-1">
           {hosts.length > 1 && (
@@ -122,4 +127,11 @@ export function InboxScreen({ hosts }: { hosts: Host[] }) {
       ))}
     </Screen>
   );
+});
+
+export function InboxScreen({ hosts }: { hosts: Host[] }) {
+  const [queue, setQueue] = useState<Queue>('review');
+  // Each host's answer is drawn in the background, so that a refresh never holds up a tap.
+  const inbox = useDeferredValue(useInbox(hosts, queue === 'open'));
+  return <InboxView hosts={hosts} inbox={inbox} queue={queue} onQueue={setQueue} />;
 }

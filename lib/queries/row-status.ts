@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { PullSummary } from '../model/pull';
 import { useHostQuery } from './host-query';
 import { useConnection } from './host-state';
@@ -8,10 +8,12 @@ const POLL_MS = 30_000;
 
 export type RowStatus = ReturnType<typeof useRowStatus>;
 
-/** What a search does not tell. Only mounted rows ask, after any tap, and only while the quota has room. */
+/** What a search does not tell. Only drawn rows ask, after any tap, and only while the quota has room. */
 export function useRowStatus(row: PullSummary, asAuthor: boolean) {
   const connection = useConnection(row.hostId);
-  const enabled = connection !== undefined && connection.can.readUnasked && connection.canSpend('row');
+  const isDrawn = useDeferredValue(true, false);
+  const enabled =
+    isDrawn && connection !== undefined && connection.can.readUnasked && connection.canSpend('row');
   const options = { priority: 'row', enabled } as const;
 
   const pull = useHostQuery(detailRead(row), options).data;
