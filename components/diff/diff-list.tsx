@@ -3,12 +3,11 @@ import { Animated, Platform, useWindowDimensions } from 'react-native';
 import { GradualList } from '@/components/ui/gradual-list';
 import { holds, keyOf, pointAt, type Note, type Row } from '@/lib/diff/rows';
 import type { LinePoint } from '@/lib/model/diff';
+import { MAX_TEXT_WIDTH } from '@/lib/theme/type';
 import { COLUMN_WIDTH, GUTTER_PADDING } from './code-styles';
 import { ShortList, type ListHandle } from './short-list';
 import { useCodeWidth } from './use-code-width';
 
-/** 8,192 pixels at 3×, the widest texture that a phone is sure to draw. A longer line wraps there. */
-const MAX_WIDTH = 2700;
 const ROWS_ABOVE_TARGET = 2;
 const MOST_ROWS_UNWINDOWED = 80;
 const FILL = { flex: 1 };
@@ -90,7 +89,7 @@ export function DiffList<N extends Note>({ rows, renderRow, columns, target, lay
       scrollEnabled={scrollsSideways}
       scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ width: scrollsSideways ? Math.min(wanted, MAX_WIDTH) : '100%' }}
+      contentContainerStyle={{ width: scrollsSideways ? Math.min(wanted, MAX_TEXT_WIDTH) : '100%' }}
       scrollEventThrottle={16}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: Platform.OS !== 'web',

@@ -1,7 +1,7 @@
 import { groupTitledBy, rawLineOf, type LogDocument } from '@/lib/logs/document';
 import { plainLine } from '@/lib/logs/line';
 import type { LogRow } from '@/lib/logs/rows';
-import { sizes } from '@/lib/theme/type';
+import { sizes, MAX_TEXT_WIDTH } from '@/lib/theme/type';
 
 /** How much of a line is drawn. The rest is behind a tap. */
 export const DRAWN_CHARACTERS = 2000;
@@ -13,8 +13,6 @@ const GLYPH_WIDTH = 0.6;
 const TIME_CHARACTERS = 9;
 /** Lines break between words, so a wrapped row is not full. */
 const ROW_FILL = 0.8;
-/** iOS draws nothing for a text wider than 8,192 pixels. Longer lines wrap even with wrapping off. */
-const WIDEST_ROW = 2700;
 
 export type LogMetrics = ReturnType<typeof metricsOf>;
 
@@ -31,7 +29,7 @@ export function unwrappedWidth({ text, lineStarts }: LogDocument, { glyph, margi
   lineStarts.forEach((start, line) => {
     longest = Math.max(longest, (lineStarts[line + 1] ?? text.length) - start);
   });
-  return Math.min(longest * glyph + margins, WIDEST_ROW);
+  return Math.min(longest * glyph + margins, MAX_TEXT_WIDTH);
 }
 
 /** The row to start from so that the row at `index` ends about `room.height` below it. */

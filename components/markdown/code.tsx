@@ -9,13 +9,11 @@ import { createPainter } from '@/lib/diff/paint';
 import type { Sign } from '@/lib/diff/patch';
 import { piecesShown } from '@/lib/markdown/portions';
 import type { BlockOf } from '@/lib/markdown/tree';
+import { MAX_TEXT_WIDTH } from '@/lib/theme/type';
 import { ShowMore } from './portioned';
 import { useScope } from './scope';
 import { Sideways } from './sideways';
 import { useTaps } from './use-taps';
-
-/** iOS draws a wider text blank, so longer lines wrap here. */
-const WIDEST_TEXT = 2700;
 
 const signed = (sign: Sign, lines: string[]) => lines.map((text) => ({ sign, text }));
 
@@ -47,7 +45,7 @@ export function Code({ node }: { node: BlockOf<'code'> }) {
   return (
     <View className="overflow-hidden rounded-tag bg-canvas">
       <Sideways>
-        <View className="px-3 py-2.5" style={{ maxWidth: WIDEST_TEXT }}>
+        <View className="px-3 py-2.5" style={{ maxWidth: MAX_TEXT_WIDTH }}>
           {pieces.map((piece, index) => (
             <Piece key={index} text={piece} language={node.language} />
           ))}

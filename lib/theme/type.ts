@@ -28,3 +28,6 @@ export const sizes = StyleSheet.create({
 
 /** How far text in a bar of fixed parts follows the system's size. Content follows it all the way. */
 export const BAR_TEXT_SCALE = 1.3;
+
+/** 8,192 pixels at 3×, the widest texture that a phone is sure to draw. A longer line wraps there. */
+export const MAX_TEXT_WIDTH = 2700;
