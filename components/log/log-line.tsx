@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -48,7 +48,7 @@ interface Props {
 export const LogLine = memo(function LogLine({ log, line, isError, isSelected, isOpen, ...props }: Props) {
   const colors = useColors();
   const inks = inksOf(colors);
-  const { time, color, runs } = styleLine(rawLineOf(log, line));
+  const { time, color, runs } = useMemo(() => styleLine(rawLineOf(log, line)), [log, line]);
   const hiddenCount = textOf(runs).length - DRAWN_CHARACTERS;
   const drawn = markMatches(hiddenCount > 0 ? sliceRuns(runs, 0, DRAWN_CHARACTERS) : runs, props.query);
   const group = groupTitledBy(log, line);

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
@@ -24,7 +24,8 @@ export function LogSearchBar({ log, place, onSearched, onClose }: Props) {
   const [query, setQuery] = useState('');
   const goTo = (line: number) => place.goToLine(line, PLACES.middle);
   const matches = useLogSearch(log, query, (lines) => {
-    onSearched(query);
+    // Marking the matches draws every row again, which must not hold up the count or the next key.
+    startTransition(() => onSearched(query));
     const nearest = lines[countLeading(lines, (line) => line < (place.selected ?? 0)) % lines.length];
     if (nearest !== undefined) goTo(nearest);
   });

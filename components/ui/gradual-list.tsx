@@ -9,15 +9,19 @@ const FIRST_BATCH = { initialDrawBatchSize: 40 };
 type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /** A FlashList that mounts only the rows in view, and then those around them in short tasks. */
-export function GradualList<Item>({ drawDistance = 250, ...props }: Props<Item>) {
-  const [distance, setDistance] = useState(0);
+export function GradualList<Item>({ drawDistance = 250, onScroll, ...props }: Props<Item>) {
+  // Rows that are measured late above the reader's place would move it, so only a list at its top grows.
+  const [distance, setDistance] = useState(props.initialScrollIndex ? drawDistance : 0);
   const grows = distance < drawDistance && Boolean(props.data?.length);
 
   useEffect(() => {
     if (!grows) return undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setDistance(distance + STEP)), STEP_MS);
+      timer = setTimeout(
+        () => startTransition(() => setDistance((before) => Math.min(before + STEP, drawDistance))),
+        STEP_MS,
+      );
     });
     return () => {
       cancelAnimationFrame(frame);
@@ -25,5 +29,15 @@ export function GradualList<Item>({ drawDistance = 250, ...props }: Props<Item>)
     };
   }, [grows, distance]);
 
-  return <FlashList {...props} drawDistance={distance} overrideProps={FIRST_BATCH} />;
+  return (
+    <FlashList
+      {...props}
+      drawDistance={distance}
+      overrideProps={FIRST_BATCH}
+      onScroll={(event) => {
+        setDistance(drawDistance);
+        onScroll?.(event);
+      }}
+    />
+  );
 }

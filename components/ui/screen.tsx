@@ -9,8 +9,9 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 /** Whether the keyboard is up for the screen itself. Nothing should move behind a sheet that has it. */
 export function useIsTyping(): boolean {
-  const isSheetOpen = useIsSheetOpen();
-  return useKeyboardState(({ isVisible }) => isVisible) && !isSheetOpen;
+  const isKeyboardUp = useKeyboardState(({ isVisible }) => isVisible);
+  const isSheetOpen = useIsSheetOpen(isKeyboardUp);
+  return isKeyboardUp && !isSheetOpen;
 }
 
 /** Keeps its content clear of the status bar, notches and the keyboard. */

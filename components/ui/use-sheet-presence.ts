@@ -8,7 +8,8 @@ const DISMISSAL_MS = 250;
 
 const useSheetCount = create(() => 0);
 
-export const useIsSheetOpen = (): boolean => useSheetCount((count) => count > 0);
+/** While the answer does not matter it is false, so that a sheet's opening draws nothing else again. */
+export const useIsSheetOpen = (matters = true): boolean => useSheetCount((count) => matters && count > 0);
 
 /**
  * Whether a mounted sheet may be shown. It would cover every screen, so it steps aside for one that a link
