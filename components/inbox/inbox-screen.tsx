@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/screen';
 import { SearchBox } from '@/components/ui/search-box';
 import { Segmented } from '@/components/ui/segmented';
 import { LargeTitle } from '@/components/ui/title-bar';
-import { useInstantChoice } from '@/components/ui/use-instant-choice';
 import type { Host } from '@/lib/model/host';
 import type { PullSummary } from '@/lib/model/pull';
 import { isInQueue, QUEUES, searchPulls, type Queue } from '@/lib/model/queue';
@@ -21,6 +20,7 @@ import { HostBanners } from './host-banners';
 import { PullList } from './pull-list';
 
 const ALL_HOSTS = 'all';
+const FIRST_QUEUE: Queue = 'review';
 
 function ReadAhead({ load, pulls }: { load: HostLoad; pulls: PullSummary[] }) {
   useReadAhead(load, pulls);
@@ -29,27 +29,28 @@ function ReadAhead({ load, pulls }: { load: HostLoad; pulls: PullSummary[] }) {
 
 interface QueueTabsProps {
   options: { value: Queue; label: string }[];
-  value: Queue;
   onChange(queue: Queue): void;
 }
 
-function QueueTabs({ options, value, onChange }: QueueTabsProps) {
+/** Shows the choice one frame ahead of the list, whose rows cannot be changed in a transition. */
+function QueueTabs({ options, onChange }: QueueTabsProps) {
   const { t } = useTranslation();
-  const [shown, choose] = useInstantChoice(value, onChange);
-  return <Segmented role="tab" label={t('inbox.queues')} options={options} value={shown} onChange={choose} />;
+  const [chosen, setChosen] = useState<Queue>(FIRST_QUEUE);
+  function choose(queue: Queue) {
+    setChosen(queue);
+    requestAnimationFrame(() => setTimeout(onChange, 0, queue));
+  }
+  return (
+    <Segmented role="tab" label={t('inbox.queues')} options={options} value={chosen} onChange={choose} />
+  );
 }
 
-interface ViewProps {
-  hosts: Host[];
-  inbox: ReturnType<typeof useInbox>;
-  queue: Queue;
-  onQueue(queue: Queue): void;
-}
-
-const InboxView = memo(function InboxView({ hosts, inbox, queue, onQueue }: ViewProps) {
+export function InboxScreen({ hosts }: { hosts: Host[] }) {
   const { t } = useTranslation();
+  const [queue, setQueue] = useState<Queue>(FIRST_QUEUE);
   const [chosenHost, setChosenHost] = useState(ALL_HOSTS);
   const [search, setSearch] = useState<string | null>(null);
+  const inbox = useInbox(hosts, queue === 'open');
 
   const filter = hosts.some(({ id }) => id === chosenHost) ? chosenHost : ALL_HOSTS;
   const isShown = (hostId: string) => filter === ALL_HOSTS || filter === hostId;
@@ -89,7 +90,7 @@ const InboxView = memo(function InboxView({ hosts, inbox, queue, onQueue }: View
           </View>
         )}
         <View className="px-4 pb-1">
-          <QueueTabs options={queues} value={queue} onChange={onQueue} />
+          <QueueTabs options={queues} onChange={setQueue} />
         </View>
         <View className="min-h-2 pb-1">
           {hosts.length > 1 && (
@@ -127,11 +128,4 @@ const InboxView = memo(function InboxView({ hosts, inbox, queue, onQueue }: View
       ))}
     </Screen>
   );
-});
-
-export function InboxScreen({ hosts }: { hosts: Host[] }) {
-  const [queue, setQueue] = useState<Queue>('review');
-  // Each host's answer is drawn in the background, so that a refresh never holds up a tap.
-  const inbox = useDeferredValue(useInbox(hosts, queue === 'open'));
-  return <InboxView hosts={hosts} inbox={inbox} queue={queue} onQueue={setQueue} />;
 }

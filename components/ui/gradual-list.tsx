@@ -8,7 +8,11 @@ const FIRST_BATCH = { initialDrawBatchSize: 40 };
 
 type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-/** A FlashList that mounts only the rows in view, and then those around them in short tasks. */
+/**
+ * A FlashList that mounts only the rows in view, and then those around them in short tasks.
+ * Never change `data` in a transition or through a deferred value: FlashList takes new data in while it
+ * renders, and throws when React sets that render aside. Mounting a new list in one is safe.
+ */
 export function GradualList<Item>({ drawDistance = 250, onScroll, ...props }: Props<Item>) {
   // Rows that are measured late above the reader's place would move it, so only a list at its top grows.
   const [distance, setDistance] = useState(props.initialScrollIndex ? drawDistance : 0);
