@@ -37,7 +37,8 @@ export const keys = {
   /** A check's log and annotations change when it finishes. */
   ofCheck: (ref: Parameters<typeof head>[0], check: Check, part: 'log' | 'logRoute' | 'annotations') =>
     [...head(ref), 'check', check.id, check.status, part] as const,
-  mergeRules: (ref: PullRequest) => [...head(ref), 'mergeRules'] as const,
+  // Gitea moves the merge base a moment after the head, and being behind is judged by it.
+  mergeRules: (ref: PullRequest) => [...head(ref), ref.mergeBaseSha ?? '', 'mergeRules'] as const,
   guestAccess: (ref: PullRef) => [...pull(ref), 'guestAccess'] as const,
   notificationPermission: ['device', 'notificationPermission'] as const,
 };

@@ -26,7 +26,7 @@ export function startService(name: 'relay' | 'log-proxy' | 'log-helper', env: En
 }
 
 /** Runs Node with only these variables, on a free loopback port, and waits until it prints that port. */
-async function startNode(args: string[], env: Env) {
+export async function startNode(args: string[], env: Env) {
   const child = spawn(process.execPath, args, {
     cwd: ROOT,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
