@@ -4,14 +4,16 @@ import type { Guide } from './guide';
 const RETRY = 'Retry webhook delivery with exponential backoff';
 const ZONES = 'Move internal zones to the new resolver';
 
-async function firstRun({ app, page, t, stop, tap, back }: Guide) {
+async function firstRun({ app, page, t, stop, tap, back, visitSheet }: Guide) {
   await app.launch();
   await stop('welcome');
   await tap(t('hosts.add'));
   await radio(page, t('hosts.kinds.gitea')).tap();
   await tap(t('common.save'));
   await stop('host-invalid', shown(page, t('hosts.addressMissing')));
-  await textbox(page, t('hosts.displayName')).fill('Homelab');
+  await textbox(page, t('hosts.baseUrl')).fill('http://git.example.org');
+  await page.getByLabel(t('hosts.token')).fill('never-sent');
+  await visitSheet('host-plain-http', t('common.test'));
   await back();
   await stop('host-discard', sheet(page));
   await tap(t('hosts.discard'));
@@ -98,8 +100,8 @@ async function review({ page, t, stop, tap, scrollTo, openTab, openRow, visitShe
   await stop('merged', page.getByRole('status', { name: t('pull.state.merged') }));
 }
 
-async function failures({ page, t, stop, tap, back, openTab, openRow, visitSheet, launchDemo }: Guide) {
-  await launchDemo();
+async function failures({ app, page, t, stop, tap, back, openTab, openRow, visitSheet, launchDemo }: Guide) {
+  const { github } = await launchDemo();
   await openRow(ZONES);
   await openTab(t('pull.tabs.checks'));
   await stop('checks', shown(page, 'resolves the mail host'));
@@ -115,6 +117,9 @@ async function failures({ page, t, stop, tap, back, openTab, openRow, visitSheet
 
   await openRow('Bump quay-queue from 4.1.2 to 4.3.0');
   await stop('markdown', page.getByRole('table'));
+  await tap(t('pull.close.action'));
+  await tap(t('pull.close.confirm'));
+  await visitSheet('reopen', t('pull.reopen.action'));
   await back();
 
   await openTab(t('inbox.queue.mine'));
@@ -130,6 +135,14 @@ async function failures({ page, t, stop, tap, back, openTab, openRow, visitSheet
   await openTab(t('pull.tabs.checks'));
   await tap(t('checks.openLog'));
   await stop('log-needs-proxy', shown(page, t('log.missing.needsProxy')));
+
+  const wordy = github.pull({ repo: 'harbor/wordy', title: 'A long line' });
+  wordy.check('unit', { state: 'failure', log: 'word '.repeat(500).trim() });
+  await app.restart();
+  await openRow('A long line');
+  await openTab(t('pull.tabs.checks'));
+  await tap(t('checks.openLog'));
+  await visitSheet('log-line', t('log.restOfLine', { count: 499 }));
 }
 
 /** Every screen and sheet, and the main empty and failed states. Each leg starts from a fresh install. */
