@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeStanding } from '@/components/pull/standing';
@@ -16,18 +16,18 @@ import { mergeBlockersOf } from '@/lib/model/merge';
 import { pullName, refOf, type PullSummary } from '@/lib/model/pull';
 import type { Queue } from '@/lib/model/queue';
 import { useHeadStart } from '@/lib/queries/pull-reads';
-import { useRowStatus, type RowStatus } from '@/lib/queries/row-status';
+import { useRowStatus } from '@/lib/queries/row-status';
 import { useHost } from '@/lib/storage/hosts';
 import { rowTagOf } from './row-tag';
 
 export type RowView = Queue | 'browse';
 
-const Row = memo(function Row({ status, view }: { status: RowStatus; view: RowView }) {
-  const { row, pull, checks, reviews, rules } = status;
+export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; view: RowView }) {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   const host = useHost(row.hostId);
   const asAuthor = view === 'mine';
+  const { pull, checks, reviews, rules } = useRowStatus(row, asAuthor);
   const headStart = useHeadStart();
 
   const ci = checks ? ciStateOf(checks.checks) : 'unknown';
@@ -99,11 +99,4 @@ const Row = memo(function Row({ status, view }: { status: RowStatus; view: RowVi
       )}
     </Touchable>
   );
-});
-
-export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; view: RowView }) {
-  const latest = useRowStatus(row, view === 'mine');
-  // Answers come for many rows at once, so they are drawn in the background. A recycled row cannot wait.
-  const deferred = useDeferredValue(latest);
-  return <Row status={deferred.row === row ? deferred : latest} view={view} />;
 });

@@ -13,6 +13,9 @@ const PRIORITIES = {
 };
 export type Priority = keyof typeof PRIORITIES;
 
+/** A screenful of rows asks at once. Served in one go, they would hold up the next frame. */
+export const ownTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+
 const isRead = ({ method = 'GET' }: HttpRequest) => method === 'GET';
 
 /** Decides whether and when a request goes to a host, and learns the host's health from the answer. */
@@ -76,8 +79,7 @@ export function createGate(hostId: string, edge: Send, concurrency: number) {
       if (!isRead(request) || refusalOf(request)) return attempt(request);
       const timeoutsBefore = timeouts;
       async function read() {
-        // A screenful of rows asks at once. Sent in one go, their requests would hold up the next frame.
-        if (priority !== 'tap') await new Promise((resume) => setTimeout(resume));
+        if (priority !== 'tap') await ownTurn();
         // What waited behind a request that timed out shares its fate, instead of waiting as long again.
         if (timeouts > timeoutsBefore) throw new HostError({ kind: 'unreachable' });
         return attempt(request);

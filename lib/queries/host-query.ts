@@ -1,7 +1,7 @@
 import { queryOptions, skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 import type { Connection } from '../connections/connection';
-import type { Priority } from '../connections/gate';
+import { ownTurn, type Priority } from '../connections/gate';
 import type { HostClient } from '../hosts/client';
 import { cache } from '../storage/cache';
 import type { HostKey } from './keys';
@@ -52,6 +52,7 @@ export function hostQuery<T>(runtime: Runtime, hostRead: HostRead<T>, priority: 
     gcTime: IN_MEMORY_MS,
     async queryFn({ signal }) {
       const connection = runtime.connections.of(key[0]);
+      if (priority === 'row') await ownTurn();
       const saved = schema && (await restore(runtime, key, schema, connection));
       if (saved && staysFreshOnDevice && Date.now() - saved.savedAt < freshFor) return saved.value;
       const value = await read(connection.client({ signal, priority }), { connection, signal, runtime });
