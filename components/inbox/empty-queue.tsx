@@ -3,22 +3,23 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Search from 'lucide-react-native/icons/search';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState, LoadingState } from '@/components/ui/empty-state';
 import type { Queue } from '@/lib/model/queue';
-import type { HostLoad } from '@/lib/queries/inbox';
+import { ShownLoads } from './shown-loads';
 
 interface Props {
   queue: Queue;
-  loads: HostLoad[];
   isSearch: boolean;
   hasMore: boolean;
 }
 
 /** "Nothing waiting" is said only when every host has answered in full. */
-export function EmptyQueue({ queue, loads, isSearch, hasMore }: Props) {
+export function EmptyQueue({ queue, isSearch, hasMore }: Props) {
   const { t } = useTranslation();
+  const loads = useContext(ShownLoads);
   const [first] = loads;
   if (first && queue !== 'open' && loads.every(({ host }) => !host.hasToken)) {
     const edit = () => router.push({ pathname: '/host', params: { id: first.host.id } });

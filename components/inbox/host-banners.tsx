@@ -1,12 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '@/components/ui/failure';
 import { Notice } from '@/components/ui/notice';
 import { useIsConnected, useOutage } from '@/lib/queries/host-state';
 import type { HostLoad } from '@/lib/queries/inbox';
+import { ShownLoads } from './shown-loads';
 
 interface Props {
-  loads: HostLoad[];
   onRetry(hostId: string): void;
 }
 
@@ -38,7 +39,8 @@ function HostBanner({ load, onRetry }: { load: HostLoad } & Pick<Props, 'onRetry
 }
 
 /** One banner for each host in trouble, or one for all when the phone has no network. */
-export function HostBanners({ loads, onRetry }: Props) {
+export function HostBanners({ onRetry }: Props) {
+  const loads = useContext(ShownLoads);
   if (useIsConnected())
     return loads.map((load) => <HostBanner key={load.host.id} load={load} onRetry={onRetry} />);
   const times = loads.map(({ updatedAt }) => updatedAt).filter(Boolean);

@@ -12,9 +12,6 @@ import { PullRow, type RowView } from './pull-row';
 // New rows at the top should be seen, not scrolled past.
 const STAY_AT_TOP = { disabled: true };
 
-/** Short, because every mounted row asks its host for a status. */
-const DRAW_DISTANCE = 100;
-
 interface Props {
   pulls: PullSummary[];
   view: RowView;
@@ -57,7 +54,9 @@ export function PullList({ pulls, view, scrollKey, header, empty, isLoadingMore,
           ),
           [view],
         )}
-        drawDistance={DRAW_DISTANCE}
+        // Every mounted row asks its host for a status.
+        drawDistance={120}
+        waitsForScroll
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import type { ColorName } from '@/lib/theme/colors';
 import { faces, sizes } from '@/lib/theme/type';
@@ -22,8 +23,14 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function Text({ size = 'body', face = USUAL_FACE[size], color = 'ink', style, ...props }: Props) {
+export const Text = memo(function Text({
+  size = 'body',
+  face = USUAL_FACE[size],
+  color = 'ink',
+  style,
+  ...props
+}: Props) {
   const look = [styles.text, sizes[size], faces[face], inksOf(useColors())[color], style];
   // NativeWind wraps every element in a component of its own, with classes or without, unless told not to.
   return <NativeText style={look} {...props} {...(!props.className && { cssInterop: false })} />;
-}
+});

@@ -1,4 +1,5 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { failureOf, type Failure } from '../http/failure';
 import type { Host } from '../model/host';
 import { pullKey, type InvolvedPulls, type PullRef, type PullSummary } from '../model/pull';
@@ -68,7 +69,7 @@ export function useInbox(hosts: Host[], showsOpen: boolean) {
     hasMore: watched.hasMore,
     isOpenComplete: !watched.hasMore && watched.pages.every(({ result }) => result.data),
     loadMore: watched.loadMore,
-    refreshHost: (hostId: string) => refresh(runtime, [hostId]),
+    refreshHost: useCallback((hostId: string) => refresh(runtime, [hostId]), [runtime]),
   };
 }
 

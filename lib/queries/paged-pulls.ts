@@ -1,5 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { HostClient } from '../hosts/client';
 import { pullPageSchema, type PullPage } from '../model/pull';
 import { hostQuery, type HostRead } from './host-query';
@@ -44,5 +44,6 @@ export function usePagedPulls(sources: PagedSource[], enabled = true) {
   );
   const hasMore = pages.some(({ index, result }) => index === depth - 1 && result.data?.next);
 
-  return { pages, depth, hasMore, loadMore: () => void (hasMore && setDepth(depth + 1)) };
+  const loadMore = useCallback(() => void (hasMore && setDepth(depth + 1)), [hasMore, depth]);
+  return { pages, depth, hasMore, loadMore };
 }
