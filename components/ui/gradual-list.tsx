@@ -35,7 +35,7 @@ export function GradualList<Item>({ drawDistance = 250, waitsForScroll, onScroll
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [grows, distance]);
+  }, [grows, distance, drawDistance]);
 
   return (
     <FlashList
