@@ -17,6 +17,7 @@ export function WholeLineSheet({ log, line, onClose }: { log: LogDocument; line:
     <Sheet layout="list" title={t('log.line', { line: line + 1 })} onClose={onClose}>
       <FlashList
         data={pieces}
+        tabIndex={0}
         renderItem={({ item }) => (
           <Text selectable size="code" className="px-4">
             {item}
