@@ -85,7 +85,10 @@ export async function merge(parts: ClientParts, pull: PullRequest, choice: Merge
   try {
     parseReply(await parts.send({ method: 'PUT', url: `${pullPath(pull)}/merge`, body }), mergedSchema);
   } catch (error) {
-    throw await explainRefusal(error, pull, () => getPull(parts, pull));
+    // When the answer is lost the merge may have happened, and the branch is then still to be deleted.
+    const isLost = choice.deleteBranch && failureOf(error).kind === 'unreachable';
+    const wasMerged = isLost && (await getPull(parts, pull)).state === 'merged';
+    if (!wasMerged) throw await explainRefusal(error, pull, () => getPull(parts, pull));
   }
   return { branchKept: choice.deleteBranch && !(await deleteBranch(parts, pull)) };
 }

@@ -148,3 +148,10 @@ describe('images', () => {
     ]);
   });
 });
+
+it('deletes the branch although the answer to the merge was lost', async () => {
+  const { client, fake, seeded, ref } = setUp();
+  fake.fail({ kind: 'dropAfterWrite' }, { match: 'PUT' });
+  await client.merge(await client.getPull(ref), { method: 'merge', message: '', deleteBranch: true });
+  expect([seeded.state, seeded.branchDeleted]).toEqual(['merged', true]);
+});
