@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type CDPSession, type Page } from '@playwright/test';
 import { join } from 'node:path';
 import type { Seed, SeededHost } from '@/dev/stand-ins/seed';
 
@@ -20,6 +20,7 @@ const seedOf = (source: HostSource) => ('seed' in source ? source.seed() : sourc
 export class App {
   private seed: Seed | null = null;
   private starts = 0;
+  private session: CDPSession | null = null;
 
   constructor(
     private readonly page: Page,
@@ -48,14 +49,19 @@ export class App {
   /** Airplane mode. The app itself still loads, as it would from a phone's disk. */
   async setOffline(isOffline: boolean): Promise<void> {
     const context = this.page.context();
-    if (isOffline) {
-      await context.route(`${this.url}/**`, async (route) =>
-        route.fulfill({ response: await route.fetch() }),
-      );
-      // Chromium takes a page served this way for a public one, which must ask before it calls loopback.
-      await context.grantPermissions(['local-network-access']);
-    }
-    await context.setOffline(isOffline);
+    // Not `context.setOffline`: it would cut the page off from its own files too.
+    const elsewhere = new RegExp(`^(?!${this.url}/)http`);
+    if (isOffline) await context.route(elsewhere, (route) => route.abort('internetdisconnected'));
+    else await context.unroute(elsewhere);
+
+    this.session ??= await context.newCDPSession(this.page);
+    await this.session.send('Network.enable');
+    await this.session.send('Network.overrideNetworkState', {
+      offline: isOffline,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
   }
 
   keychain(): Promise<Record<string, string>> {
