@@ -33,7 +33,10 @@ interface Props {
 function isInView(list: FlashListRef<LogRow>, index: number): boolean {
   const { y = -1, height = 0 } = list.getLayout(index) ?? {};
   const top = list.getAbsoluteLastScrollOffset();
-  return y >= top - 1 && y + height <= top + list.getWindowSize().height + 1;
+  const room = list.getWindowSize().height;
+  const shown = Math.min(y + height, top + room) - Math.max(y, top);
+  // A row taller than the list is in view when it fills it.
+  return y >= 0 && shown >= Math.min(height, room) - 1;
 }
 
 export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTopStep }: Props) {
@@ -153,7 +156,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          initialScrollIndex={mount.firstRow}
+          initialScrollIndex={mount.firstRow || undefined}
           keyboardShouldPersistTaps="handled"
           onLoad={() => startTransition(() => setLoadedKey(mount.key))}
           onScroll={notePlace}

@@ -149,9 +149,14 @@ async function pushBeforeMerge({ app, page }, host) {
   await app.openPull(host, pull, 'Files');
   await expect(shown(page, 'what was read')).toBeVisible();
   await action(page, 'Merge').tap();
+  // The request waits for the push, so that no read can warn the app first.
+  let held;
+  await page.route('**/merge', (route) => void (held = route));
+  await button(page, 'Confirm').tap();
+  await expect.poll(() => held !== undefined).toBe(true);
   await pull.push({ 'a.txt': 'what was slipped in\n' });
   await pull.whenMergeable?.();
-  await button(page, 'Confirm').tap();
+  await held.continue();
 
   await expect(sheet(page).getByRole('alert')).toContainText('New commits were pushed');
   await expect(button(page, 'Confirm')).toBeDisabled();
