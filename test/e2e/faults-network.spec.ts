@@ -128,7 +128,8 @@ for (const status of [403, 429] as const) {
     await button(page, 'Back').tap();
     const before = searches();
     await button(page, 'Refresh').tap();
-    await page.clock.fastForward('05:00');
+    // Only the date moves: running the timers on would time out whatever is under way.
+    await page.clock.setSystemTime(resetAt - 300_000);
     await tab(page, 'Open').tap();
     await expect
       .poll(() => github.requests.some(({ path }) => path.startsWith('/user/subscriptions')))
@@ -136,7 +137,7 @@ for (const status of [403, 429] as const) {
     expect(searches()).toBe(before);
 
     lift();
-    await page.clock.fastForward('07:00');
+    await page.clock.setSystemTime(resetAt + 60_000);
     await expect(shown(page, 'Rate limit reached')).toBeHidden();
     await expect.poll(searches).toBeGreaterThan(before);
   });
