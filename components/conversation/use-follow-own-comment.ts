@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
+import { jumpToIndex } from '@/components/ui/list-scrolling';
 import { isSameLogin } from '@/lib/model/person';
 import { pullKey, type PullRef } from '@/lib/model/pull';
 import type { ThreadItem } from '@/lib/model/thread';
@@ -11,12 +12,6 @@ type List = RefObject<FlashListRef<ThreadItem> | null>;
 const expected = new Set<string>();
 
 export const expectOwnComment = (pull: PullRef): void => void expected.add(pullKey(pull));
-
-/** The first jump goes by estimated heights. It mounts the rows around the target, so the second is exact. */
-async function reveal(list: List, index: number) {
-  await list.current?.scrollToIndex({ index });
-  await list.current?.scrollToIndex({ index, animated: true });
-}
 
 /** Scrolls to a comment that was sent from here, once the host lists it. Nothing else moves the list. */
 export function useFollowOwnComment(pull: PullRef, items: ThreadItem[], list: List): void {
@@ -34,6 +29,6 @@ export function useFollowOwnComment(pull: PullRef, items: ThreadItem[], list: Li
       .pop();
     const isNew = latest !== undefined && latest.id !== lastSeenId.current;
     lastSeenId.current = latest?.id;
-    if (isNew && expected.delete(key)) void reveal(list, items.indexOf(latest));
+    if (isNew && expected.delete(key)) void jumpToIndex(list, items.indexOf(latest));
   }, [items, key, list, login]);
 }

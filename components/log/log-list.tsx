@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradualList } from '@/components/ui/gradual-list';
+import { isItemVisible, jumpToIndex } from '@/components/ui/list-scrolling';
 import { foldAt, groupTitledBy, type LogDocument, type StepFold } from '@/lib/logs/document';
 import { lineOfRow, rowIndexOf, type LogRow } from '@/lib/logs/rows';
 import { LogLine } from './log-line';
@@ -28,15 +29,6 @@ interface Props {
   takenHeight: number;
   /** Gets the step whose title has scrolled off the top, if any. */
   onTopStep(step: StepFold | undefined): void;
-}
-
-function isInView(list: FlashListRef<LogRow>, index: number): boolean {
-  const { y = -1, height = 0 } = list.getLayout(index) ?? {};
-  const top = list.getAbsoluteLastScrollOffset();
-  const room = list.getWindowSize().height;
-  const shown = Math.min(y + height, top + room) - Math.max(y, top);
-  // A row taller than the list is in view when it fills it.
-  return y >= 0 && shown >= Math.min(height, room) - 1;
 }
 
 export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTopStep }: Props) {
@@ -75,7 +67,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
     const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
     onTopStep(typeof row === 'number' ? foldAt(log.steps, row) : undefined);
     looked.current =
-      list.current && selected !== null && isInView(list.current, rowIndexOf(rows, selected))
+      list.current && selected !== null && isItemVisible(list.current, rowIndexOf(rows, selected))
         ? { line: selected, place: PLACES.middle }
         : { line: lineOfRow(row ?? 0), place: 0 };
   }
@@ -87,7 +79,7 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
 
   const follow = useEffectEvent(() => {
     if (!list.current || jump === mount.jump) return;
-    if (isInView(list.current, rowIndexOf(rows, jump.line))) return notePlace();
+    if (isItemVisible(list.current, rowIndexOf(rows, jump.line))) return notePlace();
     mountAt(jump);
   });
   useEffect(() => {
@@ -104,16 +96,16 @@ export function LogList({ log, place, wraps, showsTime, query, takenHeight, onTo
     return () => clearTimeout(timer);
   }, [wraps, showsTime, width]);
 
-  const mendEstimate = useEffectEvent(() => {
+  const correctEstimate = useEffectEvent(() => {
     const index = rowIndexOf(rows, mount.jump.line);
-    if (list.current && !isInView(list.current, index)) {
-      void list.current.scrollToIndex({ index, viewPosition: mount.jump.place });
+    if (list.current && !isItemVisible(list.current, index)) {
+      void jumpToIndex(list, index, mount.jump.place);
     }
     notePlace();
   });
   useEffect(() => {
     if (loadedKey !== mount.key) return undefined;
-    const timer = setTimeout(mendEstimate, SETTLED_MS);
+    const timer = setTimeout(correctEstimate, SETTLED_MS);
     return () => clearTimeout(timer);
   }, [loadedKey, mount.key]);
 
