@@ -3,26 +3,29 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { TOKENS } from '../../dev/logins';
+import { METRO_WORKER_ARGS } from './metro-workers';
 import { ROOT, runTool } from './project-copy';
 
 const MAX_BYTES = 7_000_000;
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
-const folder = mkdtempSync(join(tmpdir(), 'pullfinch-bundles-'));
-const read = (path: string) => readFileSync(join(folder, path));
+const outputDirectory = mkdtempSync(join(tmpdir(), 'pullfinch-bundles-'));
+const readOutputFile = (path: string) => readFileSync(join(outputDirectory, path));
 
-beforeAll(() =>
-  runTool(['expo', 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', folder], ROOT),
-);
-afterAll(() => rmSync(folder, { recursive: true }));
+beforeAll(() => {
+  const platformArgs = ['--platform', 'ios', '--platform', 'android'];
+  const outputArgs = ['--source-maps', '--output-dir', outputDirectory];
+  return runTool(['expo', 'export', ...platformArgs, ...outputArgs, ...METRO_WORKER_ARGS], ROOT);
+});
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   let bytecode: Buffer;
   let map: { sources: string[]; sourcesContent: string[] };
   beforeAll(() => {
-    const { bundle } = JSON.parse(`${read('metadata.json')}`).fileMetadata[platform];
-    bytecode = read(bundle);
-    map = JSON.parse(`${read(`${bundle}.map`)}`);
+    const { bundle } = JSON.parse(`${readOutputFile('metadata.json')}`).fileMetadata[platform];
+    bytecode = readOutputFile(bundle);
+    map = JSON.parse(`${readOutputFile(`${bundle}.map`)}`);
   });
 
   test('is at most 7 MB of Hermes bytecode', () => {

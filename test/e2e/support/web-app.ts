@@ -7,6 +7,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { METRO_WORKER_ARGS } from '../../build/metro-workers';
 
 const DEV_ROOT = join(__dirname, '../../../dev');
 const WEB_BUILD = join(DEV_ROOT, 'dist');
@@ -15,7 +16,8 @@ export const WEB_PAGE = join(WEB_BUILD, 'index.html');
 /** The minified web export of the dev entry. */
 export async function buildWebApp(): Promise<void> {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_SEED: '' };
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], { cwd: DEV_ROOT, env });
+  const args = ['expo', 'export', '--platform', 'web', ...METRO_WORKER_ARGS];
+  await promisify(execFile)('npx', args, { cwd: DEV_ROOT, env });
 }
 
 /** Serves the last build on a free port. Any path that is no file gets the app. */
