@@ -25,7 +25,9 @@ export const reviewsSchema = z.object({
   /** Logins with an open review request, where the review list tells. */
   awaiting: z.array(z.string()),
   /** The user's own review that was begun on the website and not submitted. */
-  unsent: z.object({ id: z.string(), body: z.string(), commentCount: z.number() }).nullable(),
+  unsent: z
+    .object({ id: z.string(), body: z.string(), commitId: z.string().nullable(), commentCount: z.number() })
+    .nullable(),
 });
 export type Reviews = z.infer<typeof reviewsSchema>;
 

@@ -136,9 +136,7 @@ for (const kind of ['github', 'gitea'] as const) {
     await expect(sheet(page)).toContainText('including its 1 line comment');
     await button(page, 'Submit review').tap();
     await expect(shown(page, 'From my desk')).toBeVisible();
-    expect(pull.reviews.map(({ state }) => state)).toEqual(
-      kind === 'github' ? ['commented', 'approved'] : ['approved'],
-    );
+    expect(pull.reviews.map(({ state }) => state)).toEqual(['approved']);
   });
 }
 

@@ -4,6 +4,7 @@ import { sha1 } from '../model/git';
 import { bytesReply, notFound, Refusal, refuse, routes, type Call } from '../wire';
 import { checkRoutes } from './checks';
 import { codeRoutes } from './code';
+import { collaboratorRoutes } from './collaborators';
 import { conversationRoutes } from './conversation';
 import { mergeRoutes } from './merging';
 import { API_PATH, pageOf } from './paging';
@@ -74,6 +75,7 @@ async function findRepo(c: Call, next: Next) {
 const repoRoutes = routes()
   .use(findRepo)
   .route('/', codeRoutes)
+  .route('/', collaboratorRoutes)
   .route('/', pullRoutes)
   .route('/', conversationRoutes)
   .route('/', reviewRoutes)

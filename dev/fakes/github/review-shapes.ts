@@ -9,6 +9,7 @@ const SIDES = { old: 'LEFT', new: 'RIGHT' };
 export const reviewJson = (c: Call, pull: FakePull, review: Review) => ({
   id: review.id,
   user: userJson(c.env.forge, review.author),
+  author_association: pull.repo.mayWrite(review.author) ? 'MEMBER' : 'NONE',
   ...bodyJson(c, review.body),
   state: review.dismissed ? 'DISMISSED' : review.state.toUpperCase(),
   commit_id: review.commitId,

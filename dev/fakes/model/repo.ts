@@ -19,7 +19,8 @@ interface Protection {
   mergeQueue?: boolean;
 }
 
-type Setting = 'private' | 'watched' | 'archived' | 'access' | 'methods' | 'protection' | 'deletesBranches';
+type Setting =
+  'private' | 'watched' | 'archived' | 'access' | 'outsiders' | 'methods' | 'protection' | 'deletesBranches';
 export type RepoSpec = Partial<Pick<FakeRepo, Setting>> & { files?: Files };
 
 export class FakeRepo {
@@ -31,8 +32,10 @@ export class FakeRepo {
   'private' = false;
   watched = true;
   archived = false;
-  /** What the test login may do. Every other account may write. */
+  /** The test login's access level. */
   access: Access = 'owner';
+  /** Logins that are not collaborators. Every other account has write access. */
+  outsiders: string[] = [];
   methods: readonly MergeMethod[] = MERGE_METHODS;
   protection: Protection | null = null;
   /** Whether a merged branch is deleted without being asked. */
@@ -77,7 +80,9 @@ export class FakeRepo {
   }
 
   accessOf(login: Login): Access {
-    const access = login === null ? 'none' : login === ME ? this.access : 'write';
+    const isCollaborator = login !== null && !this.outsiders.includes(login);
+    const defaultAccess = isCollaborator ? 'write' : 'none';
+    const access = login === ME ? this.access : defaultAccess;
     return access === 'none' && !this.private ? 'read' : access;
   }
 

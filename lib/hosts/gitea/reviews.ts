@@ -64,6 +64,8 @@ export async function listReviews(parts: ClientParts, ref: PullRef): Promise<Rev
     })),
     // A request to a team has no user.
     awaiting: unanswered.map(({ user }) => user.login).filter((login) => login !== GHOST.login),
-    unsent: unsent ? { id: unsent.id, body: unsent.body, commentCount: unsent.comments_count } : null,
+    unsent: unsent
+      ? { id: unsent.id, body: unsent.body, commitId: unsent.commit_id, commentCount: unsent.comments_count }
+      : null,
   };
 }

@@ -7,6 +7,7 @@ import { readList } from '../paging';
 import { encodeSegment, pullPath } from '../paths';
 import { id, listingOf, text, textOrNull, time } from '../wire';
 import { FULL_PAGE, person } from './wire';
+import { findReadOnlyLogins } from './write-access';
 
 /** The review list writes a state in upper case, and the timeline in lower case. */
 export const reviewState = text
@@ -15,7 +16,15 @@ export const reviewState = text
   .catch('commented');
 
 const reviewsSchema = listingOf(
-  z.object({ id, user: person, state: reviewState, body: text, commit_id: textOrNull, submitted_at: time }),
+  z.object({
+    id,
+    user: person,
+    author_association: text,
+    state: reviewState,
+    body: text,
+    commit_id: textOrNull,
+    submitted_at: time,
+  }),
 );
 const idsSchema = listingOf(z.object({ id }));
 
@@ -28,6 +37,8 @@ async function countComments(parts: ClientParts, ref: PullRef, reviewId: string)
 export async function listReviews(parts: ClientParts, ref: PullRef): Promise<Reviews> {
   const rows = await readList(parts, { url: `${pullPath(ref)}/reviews`, query: FULL_PAGE }, reviewsSchema);
   const unsent = rows.find((row) => row.state === 'pending' && isSameLogin(row.user.login, parts.host.login));
+  const verdictRows = rows.filter(({ state }) => state === 'approved' || state === 'changes_requested');
+  const readOnlyLogins = await findReadOnlyLogins(parts, ref, verdictRows);
   const items = rows.flatMap(({ state, ...row }): Review[] =>
     state === 'pending'
       ? []
@@ -38,7 +49,7 @@ export async function listReviews(parts: ClientParts, ref: PullRef): Promise<Rev
             state,
             commitId: row.commit_id,
             submittedAt: row.submitted_at,
-            official: true,
+            official: !readOnlyLogins.includes(row.user.login),
           },
         ],
   );
@@ -47,7 +58,12 @@ export async function listReviews(parts: ClientParts, ref: PullRef): Promise<Rev
     items: items.sort((a, b) => Date.parse(a.submittedAt) - Date.parse(b.submittedAt)),
     awaiting: [],
     unsent: unsent
-      ? { id: unsent.id, body: unsent.body, commentCount: await countComments(parts, ref, unsent.id) }
+      ? {
+          id: unsent.id,
+          body: unsent.body,
+          commitId: unsent.commit_id,
+          commentCount: await countComments(parts, ref, unsent.id),
+        }
       : null,
   };
 }

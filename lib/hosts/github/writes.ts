@@ -44,16 +44,17 @@ export async function review(
   next: NewReview,
   unsent: Reviews['unsent'],
 ): Promise<void> {
-  const reviews = `${pullPath(pull)}/reviews`;
+  const reviewsUrl = `${pullPath(pull)}/reviews`;
   if (unsent) {
-    const submit = (body: string) =>
-      create(parts, `${reviews}/${encodeSegment(unsent.id)}/events`, { event: 'COMMENT', body });
-    if (next.verdict === 'commented' && next.comments.length === 0)
-      return submit(joinReviewBodies(next, unsent));
-    // A pending review blocks a new one, takes no more comments, and is tied to the commit it was begun on.
-    await submit(unsent.body);
+    // A pending review blocks a new one, accepts no more line comments, and keeps its original commit.
+    const submitUrl = `${reviewsUrl}/${encodeSegment(unsent.id)}/events`;
+    const canCarryVerdict = next.verdict === 'commented' || unsent.commitId === pull.headSha;
+    if (canCarryVerdict && next.comments.length === 0) {
+      return create(parts, submitUrl, { event: EVENTS[next.verdict], body: joinReviewBodies(next, unsent) });
+    }
+    await create(parts, submitUrl, { event: 'COMMENT', body: unsent.body });
   }
-  await create(parts, reviews, {
+  await create(parts, reviewsUrl, {
     commit_id: pull.headSha,
     event: EVENTS[next.verdict],
     body: next.body,
