@@ -28,7 +28,7 @@ export function CheckRow({ pull, check, readAt }: CheckProps) {
   const duration = durationOf(check, readAt, t);
   return (
     <Touchable
-      label={[nameOf(check), state, duration].filter(Boolean).join(', ')}
+      label={[nameOf(check), duration, state].filter(Boolean).join(', ')}
       onPress={openLog}
       className={`flex-row items-center gap-2.5 py-2 ${isTitle ? 'min-h-11 px-3' : 'min-h-[52px] border-b border-line bg-surface px-4'}`}
     >

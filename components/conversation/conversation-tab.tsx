@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GradualList } from '@/components/ui/gradual-list';
 import { usePullToRefresh } from '@/components/ui/use-pull-to-refresh';
-import type { LineRange } from '@/lib/model/diff';
+import type { DiffTarget } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import type { ThreadItem } from '@/lib/model/thread';
 import { useCan } from '@/lib/queries/host-state';
@@ -18,7 +18,7 @@ import { useFollowOwnComment } from './use-follow-own-comment';
 
 interface Props {
   pull: PullRequest;
-  onOpenLine(range: LineRange): void;
+  onOpenDiff(target: DiffTarget): void;
 }
 
 const NO_ITEMS: ThreadItem[] = [];
@@ -31,13 +31,13 @@ function Column({ children }: { children: ReactNode }) {
   return <View className="w-full max-w-prose self-center px-3 pb-2.5">{children}</View>;
 }
 
-const Entry = memo(function Entry({ item, pull, onOpenLine }: Props & { item: ThreadItem }) {
+const Entry = memo(function Entry({ item, pull, onOpenDiff }: Props & { item: ThreadItem }) {
   if (item.type === 'event') return <EventRow item={item} />;
-  if (item.type === 'lineThread') return <LineThreadCard pull={pull} thread={item} onOpenCode={onOpenLine} />;
+  if (item.type === 'lineThread') return <LineThreadCard pull={pull} thread={item} onOpenCode={onOpenDiff} />;
   return <CommentCard pull={pull} item={item} />;
 });
 
-export function ConversationTab({ pull, onOpenLine }: Props) {
+export function ConversationTab({ pull, onOpenDiff }: Props) {
   const { t } = useTranslation();
   const can = useCan(pull.hostId);
   const { data, error, refetch } = useThread(pull);
@@ -49,10 +49,10 @@ export function ConversationTab({ pull, onOpenLine }: Props) {
   const renderItem = useCallback(
     ({ item }: { item: ThreadItem }) => (
       <Column>
-        <Entry item={item} pull={pull} onOpenLine={onOpenLine} />
+        <Entry item={item} pull={pull} onOpenDiff={onOpenDiff} />
       </Column>
     ),
-    [pull, onOpenLine],
+    [pull, onOpenDiff],
   );
 
   return (

@@ -9,7 +9,7 @@ import { commentedLines } from '@/lib/diff/anchor';
 import { formatAge } from '@/lib/i18n/format';
 import { pullKey, type PullRequest } from '@/lib/model/pull';
 import type { Comment, LineThread } from '@/lib/model/thread';
-import type { LineRange } from '@/lib/model/diff';
+import type { DiffTarget } from '@/lib/model/diff';
 import { useCan } from '@/lib/queries/host-state';
 import { Byline } from './byline';
 import { ReplySheet } from './reply-sheet';
@@ -22,7 +22,7 @@ interface Props {
   pull: PullRequest;
   thread: LineThread;
   /** With it the card also shows the code, which leads to the diff. */
-  onOpenCode?(range: LineRange): void;
+  onOpenCode?(target: DiffTarget): void;
 }
 
 export function LineThreadCard({ pull, thread, onOpenCode }: Props) {

@@ -1,14 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { CodeExcerpt } from '@/components/diff/code-excerpt';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { commentedLines, hunkLines, placeThread } from '@/lib/diff/anchor';
-import type { LineRange } from '@/lib/model/diff';
+import type { DiffTarget, LineRange } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import type { LineThread } from '@/lib/model/thread';
 import { useHostQuery } from '@/lib/queries/host-query';
@@ -20,7 +20,7 @@ const MOST_LINES = 8;
 interface Props {
   pull: PullRequest;
   thread: LineThread;
-  onOpen(range: LineRange): void;
+  onOpen(target: DiffTarget): void;
 }
 
 function excerptOf(thread: LineThread) {
@@ -30,12 +30,12 @@ function excerptOf(thread: LineThread) {
     .map(({ sign, text, oldNumber, newNumber }) => ({ sign, text, number: newNumber ?? oldNumber }));
 }
 
-function nameOf(path: string, range: LineRange | null): string {
+function formatLocation(path: string, range: LineRange | null): string {
   if (!range) return path;
   return range.start ? `${path}:${range.start.line}–${range.line}` : `${path}:${range.line}`;
 }
 
-/** The path and the code as they were commented on. A tap leads to those lines, if the diff still has them. */
+/** The commented path and code. A tap opens those lines in the diff, or else the top of their file. */
 export function ThreadCode({ pull, thread, onOpen }: Props) {
   const { t } = useTranslation();
   const needsFiles = thread.outdated === null;
@@ -46,29 +46,44 @@ export function ThreadCode({ pull, thread, onOpen }: Props) {
     [needsFiles, thread, files],
   );
   const isOutdated = thread.outdated ?? (thread.range !== null && range === null);
-  const place = nameOf(thread.path, range ?? thread.range);
+  const location = formatLocation(thread.path, range ?? thread.range);
+  const isFileInDiff = files ? files.some(({ path }) => path === thread.path) : !isOutdated;
+  const target = range ?? (isFileInDiff ? { path: thread.path } : null);
 
-  const code = (
-    <>
-      <View className="min-h-9 flex-row items-center gap-2 bg-canvas py-1.5 pl-3.5 pr-2">
-        <Text size="code" color="muted" className="flex-1">
-          {place}
-        </Text>
-        {isOutdated && <Tag tone="pending" label={t('conversation.outdated')} />}
-        {range && <Icon icon={ChevronRight} color="muted" size={16} />}
-      </View>
-      <CodeExcerpt path={thread.path} lines={lines} />
-    </>
+  const header = (
+    <View className="min-h-11 flex-row items-center gap-2 bg-canvas py-1.5 pl-3.5 pr-2">
+      <Text size="code" color="muted" className="flex-1">
+        {location}
+      </Text>
+      {isOutdated && <Tag tone="pending" label={t('conversation.outdated')} />}
+      {target && <Icon icon={ChevronRight} color="muted" size={16} />}
+    </View>
   );
-  if (!range) return code;
+  const excerpt = <CodeExcerpt path={thread.path} lines={lines} />;
+  if (!target) {
+    return (
+      <>
+        {header}
+        {excerpt}
+      </>
+    );
+  }
+
+  const actionLabel = t('conversation.showInDiff', { location: formatLocation(thread.path, range) });
+  const openTarget = () => onOpen(target);
   return (
-    <Touchable
-      label={t('conversation.showInDiff', { place })}
-      accessibilityHint={lines[lines.length - 1]?.text}
-      onPress={() => onOpen(range)}
-      className="min-h-11"
-    >
-      {code}
-    </Touchable>
+    <>
+      <Touchable
+        label={isOutdated ? `${location}, ${t('conversation.outdated')}` : actionLabel}
+        accessibilityHint={isOutdated ? actionLabel : undefined}
+        onPress={openTarget}
+      >
+        {header}
+      </Touchable>
+      {/* Not an accessibility element, so that a screen reader reads the code lines inside it. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={openTarget} className="active:opacity-60">
+        {excerpt}
+      </Pressable>
+    </>
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { openInBrowser } from '@/components/ui/failure';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import type { FileDiff, LineRange } from '@/lib/model/diff';
+import type { FileDiff, DiffTarget } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import { diffSplitSetting, diffWrapSetting } from '@/lib/storage/diff-settings';
 import { readLastFile, saveLastFile } from '@/lib/storage/viewed';
@@ -26,7 +26,7 @@ const ONE_BAR = { leastWidth: 720, mostHeight: 500 };
 interface Props {
   pull: PullRequest;
   allFiles: FileDiff[];
-  target: LineRange | null;
+  target: DiffTarget | null;
 }
 
 function Banners({ pull, allFiles, scope }: Omit<Props, 'target'> & { scope: Scope }) {
@@ -78,12 +78,12 @@ export function FilePages({ pull, allFiles, target }: Props) {
     hidesWhitespace,
   };
 
-  const [place, setPlace] = useState<LineRange | { path?: string }>(
+  const [position, setPosition] = useState<DiffTarget | { path?: string }>(
     () => target ?? { path: readLastFile(pull) },
   );
-  function jumpTo(range: LineRange) {
+  function jumpTo(nextTarget: DiffTarget) {
     scope.setNarrowed(false);
-    setPlace({ ...range });
+    setPosition({ ...nextTarget });
   }
   const [followed, setFollowed] = useState(target);
   if (target !== followed) {
@@ -91,11 +91,11 @@ export function FilePages({ pull, allFiles, target }: Props) {
     if (target) jumpTo(target);
   }
   useEffect(() => {
-    if (place.path && place.path !== readLastFile(pull)) saveLastFile(pull, place.path);
-  }, [pull, place.path]);
+    if (position.path && position.path !== readLastFile(pull)) saveLastFile(pull, position.path);
+  }, [pull, position.path]);
 
   const { files, since, awaited } = scope;
-  const file = awaited ? undefined : (files.find(({ path }) => path === place.path) ?? files[0]);
+  const file = awaited ? undefined : (files.find(({ path }) => path === position.path) ?? files[0]);
   const hasOneBar = width / fontScale >= ONE_BAR.leastWidth && height <= ONE_BAR.mostHeight;
   const header = (
     <View
@@ -116,7 +116,7 @@ export function FilePages({ pull, allFiles, target }: Props) {
             pull={pull}
             file={file}
             since={since}
-            target={'line' in place && place.path === file.path && !since ? place : null}
+            target={'line' in position && position.path === file.path && !since ? position : null}
             {...view}
           />
         ) : awaited ? (
@@ -136,7 +136,7 @@ export function FilePages({ pull, allFiles, target }: Props) {
             file={file}
             files={files}
             allFiles={allFiles}
-            onChoose={(path) => setPlace({ path })}
+            onChoose={(path) => setPosition({ path })}
           />
         )}
         <UnsentComments pull={pull} fileCount={files.length} onShow={jumpTo} />

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GradualList } from '@/components/ui/gradual-list';
 import { Icon } from '@/components/ui/icon';
-import { LineCounts } from '@/components/ui/line-counts';
+import { formatLineCounts, LineCounts } from '@/components/ui/line-counts';
 import { SearchBox } from '@/components/ui/search-box';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -35,17 +35,17 @@ const FileRow = memo(function FileRow({ file, comments, isCurrent, isViewed, onC
   const isCramped = useIsCramped();
   const { additions, deletions } = file;
   const { folder, name } = splitPath(file.path);
-  const spoken = [
+  const accessibleNameParts = [
     name,
     folder,
     file.status !== 'modified' && t(`diff.status.${file.status}`),
-    additions + deletions > 0 && `+${additions} -${deletions}`,
+    additions + deletions > 0 && formatLineCounts(file),
     comments > 0 && t('diff.picker.comments', { count: comments }),
     isViewed && t('diff.viewed'),
   ];
   return (
     <Touchable
-      label={spoken.filter(Boolean).join(', ')}
+      label={accessibleNameParts.filter(Boolean).join(', ')}
       accessibilityState={{ selected: isCurrent }}
       onPress={() => onChoose(file.path)}
       className={`min-h-14 flex-row flex-wrap content-center items-center gap-x-2 border-b border-line px-4 py-2 ${isCurrent ? 'bg-accent-soft' : 'bg-surface'}`}

@@ -3,7 +3,7 @@ import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
-import type { LineRange } from '@/lib/model/diff';
+import type { DiffTarget } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import { usePlacedDrafts, type PlacedDraft } from '@/lib/queries/diff-pending';
 import { useCan } from '@/lib/queries/host-state';
@@ -16,8 +16,8 @@ import { LineComposer } from './line-composer';
 const Pages = memo(FilePages);
 const NONE: PlacedDraft[] = [];
 
-/** A new `target` object jumps to that line. */
-export function FilesTab({ pull, target }: { pull: PullRequest; target: LineRange | null }) {
+/** A new `target` object jumps to that line or file. */
+export function FilesTab({ pull, target }: { pull: PullRequest; target: DiffTarget | null }) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<(PlacedDraft & { behind: PlacedDraft[] }) | null>(null);
   const [moving, move] = useState<LineDraft | null>(null);

@@ -51,7 +51,7 @@ export const GapRow = memo(function GapRow({ gap, isBusy, onReveal }: Props) {
   return (
     <View className="flex-row items-center bg-accent-soft pr-2">
       <Touchable
-        label={main.label}
+        label={gap.heading ? `${main.label}, ${gap.heading}` : main.label}
         aria-busy={isBusy}
         onPress={() => onReveal(main.extent)}
         className="min-h-11 flex-1 flex-row items-center gap-2 py-1 pl-4"

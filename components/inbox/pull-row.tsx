@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { describeStanding } from '@/components/pull/standing';
 import { Avatar } from '@/components/ui/avatar';
 import { CiDot } from '@/components/ui/ci-dot';
-import { LineCounts } from '@/components/ui/line-counts';
+import { formatLineCounts, LineCounts } from '@/components/ui/line-counts';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -36,13 +36,16 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
     asAuthor && pull && reviews ? describeStanding(reviews, mergeBlockersOf(pull, rules, reviews)) : [];
   const standingText = standing.map(({ text }) => text).join(' · ');
   const age = formatAge(row.updatedAt);
-  const spoken = [
+  const lineCounts =
+    pull?.additions == null ? null : { additions: pull.additions, deletions: pull.deletions ?? 0 };
+  const accessibleNameParts = [
     row.title,
     host?.displayName,
     pullName(row),
     row.author.login,
     age,
     t(`common.ci.${ci}`),
+    lineCounts && formatLineCounts(lineCounts),
     tag?.label,
     standingText,
   ];
@@ -66,7 +69,7 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
 
   return (
     <Touchable
-      label={spoken.filter(Boolean).join(', ')}
+      label={accessibleNameParts.filter(Boolean).join(', ')}
       onPress={open}
       className="gap-1 border-b border-line bg-surface px-4 py-3"
     >
@@ -89,7 +92,7 @@ export const PullRow = memo(function PullRow({ row, view }: { row: PullSummary; 
         <Text size="detail" color="muted" numberOfLines={1} className="max-w-[70%]">
           {row.author.login}
         </Text>
-        {pull?.additions != null && <LineCounts additions={pull.additions} deletions={pull.deletions ?? 0} />}
+        {lineCounts && <LineCounts {...lineCounts} />}
         {tag && <Tag {...tag} className="ml-auto" />}
       </View>
       {asAuthor && (

@@ -31,10 +31,10 @@ export function CauseLines({ log }: { log: LogDocument }) {
 export function CauseCard({ log, line, onPress }: { log: LogDocument; line: number; onPress(): void }) {
   const { t } = useTranslation();
   const goToLine = t('log.goToLine', { line: line + 1 });
-  const spoken = useMemo(() => excerptOf(log).join('. '), [log]);
+  const excerpt = useMemo(() => excerptOf(log).join('. '), [log]);
   return (
     <Touchable
-      label={[t('log.likelyCause'), spoken, goToLine].join('. ')}
+      label={[t('log.likelyCause'), goToLine, excerpt].join('. ')}
       onPress={onPress}
       className="mx-3 mb-2.5 rounded-card border border-line bg-surface px-3 py-2.5"
     >

@@ -7,7 +7,7 @@ import { ConversationTab } from '@/components/conversation/conversation-tab';
 import { FilesTab } from '@/components/diff/files-tab';
 import { useIsTyping } from '@/components/ui/screen';
 import { TitleBar } from '@/components/ui/title-bar';
-import type { LineRange } from '@/lib/model/diff';
+import type { DiffTarget } from '@/lib/model/diff';
 import { pullName } from '@/lib/model/pull';
 import { useCan } from '@/lib/queries/host-state';
 import { useHeadStart } from '@/lib/queries/pull-reads';
@@ -36,7 +36,7 @@ interface Props extends ShownPull {
 
 export function PullView({ pull, hostName, showNewCommits, children }: Props) {
   const [tab, setTab] = useState<SubTab>('conversation');
-  const [target, setTarget] = useState<LineRange | null>(null);
+  const [target, setTarget] = useState<DiffTarget | null>(null);
   const [hasReviewed, setReviewed] = useState(false);
   const { write } = useCan(pull.hostId);
   const isFocused = useIsFocused();
@@ -47,8 +47,8 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
   const hasFiles = usePrefetchFiles(pull);
 
   const noteReviewed = useCallback(() => setReviewed(true), []);
-  const openLine = useCallback((range: LineRange) => {
-    setTarget({ ...range });
+  const openDiff = useCallback((diffTarget: DiffTarget) => {
+    setTarget({ ...diffTarget });
     setTab('files');
   }, []);
 
@@ -75,7 +75,7 @@ export function PullView({ pull, hostName, showNewCommits, children }: Props) {
       {children}
       <View className="flex-1">
         <TabPanel isShown={tab === 'conversation'}>
-          <Conversation pull={pull} onOpenLine={openLine} />
+          <Conversation pull={pull} onOpenDiff={openDiff} />
         </TabPanel>
         <TabPanel isShown={tab === 'files'} isExpected={hasFiles}>
           <Files pull={pull} target={target} />

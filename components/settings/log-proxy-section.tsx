@@ -29,7 +29,7 @@ export function LogProxySection() {
           <View key={host.id} className="border-b border-line">
             <Row
               label={host.displayName}
-              aria-label={t('log.proxy.forHost', { host: host.displayName })}
+              accessibleLabel={t('log.proxy.forHost', { host: host.displayName })}
               detail={host.logProxyUrl ?? t('log.proxy.notSet')}
               end={<Icon icon={ChevronRight} color="muted" size={18} />}
               onPress={() => setEditedId(host.id)}

@@ -1,13 +1,15 @@
 import { memo } from 'react';
 import { Text } from './text';
 
-export const LineCounts = memo(function LineCounts({
-  additions,
-  deletions,
-}: {
+interface Props {
   additions: number;
   deletions: number;
-}) {
+}
+
+/** The text that `LineCounts` renders, for the accessible name of the row that contains it. */
+export const formatLineCounts = ({ additions, deletions }: Props): string => `+${additions} -${deletions}`;
+
+export const LineCounts = memo(function LineCounts({ additions, deletions }: Props) {
   return (
     <Text size="code" color="success">
       {`+${additions} `}

@@ -9,22 +9,24 @@ import { useIsCramped } from './use-is-cramped';
 
 interface RowProps extends Omit<TouchableProps, 'children' | 'className'> {
   detail?: string;
+  /** Replaces `label` in the accessible name, which always ends with `detail`. */
+  accessibleLabel?: string;
   icon?: LucideIcon;
   end?: ReactNode;
 }
 
 /** A line in a menu or a settings card. */
-export function Row({ detail, icon, end, ...props }: RowProps) {
+export function Row({ label, accessibleLabel = label, detail, icon, end, ...props }: RowProps) {
   const isCramped = useIsCramped();
   return (
     <Touchable
-      accessibilityHint={detail}
+      label={detail ? `${accessibleLabel}, ${detail}` : accessibleLabel}
       {...props}
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-2.5"
     >
       {icon && !isCramped && <Icon icon={icon} color="muted" />}
       <View className="flex-1">
-        <Text face="medium">{props.label}</Text>
+        <Text face="medium">{label}</Text>
         {detail ? (
           <Text size="detail" color="muted">
             {detail}

@@ -36,3 +36,6 @@ export const lineRangeSchema = linePointSchema.extend({
   start: linePointSchema.nullable(),
 });
 export type LineRange = z.infer<typeof lineRangeSchema>;
+
+/** A position to open in the diff: a line range, or the top of a file. */
+export type DiffTarget = LineRange | { path: string };

@@ -33,7 +33,7 @@ test('failed checks show summaries and annotations, and the first its excerpt', 
   for (const text of ['Received: undefined', 'Failed in “Run npm test”', 'One type error', 'src/zone.ts:4']) {
     await expect(page.getByText(text)).toBeVisible();
   }
-  await expect(button(page, 'unit, Failed, 1m 42s')).toBeVisible();
+  await expect(button(page, 'unit, 1m 42s, Failed')).toBeVisible();
   expect(logRequests(github)).toHaveLength(1);
   await app.screenshots('checks');
 

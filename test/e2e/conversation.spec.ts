@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { RunningFakeHost } from '@/dev/fakes/serve';
+import { line } from './support/diff';
 import { expect, test } from './support/fixtures';
 
 const threadOf = (page: Page) => page.getByRole('region', { name: 'Conversation' });
@@ -210,3 +211,22 @@ for (const kind of ['github', 'gitea'] as const) {
     await expect(card.getByRole('button', { name: 'Reply' })).toHaveCount(kind === 'github' ? 1 : 0);
   });
 }
+
+const TWO_FILES = { 'a.ts': 'const first = 1;\n', 'b.ts': 'const second = 2;\n' };
+
+test('a file-level thread opens its file in the diff', async ({ app, page, github }) => {
+  const pull = github.pull({ files: TWO_FILES });
+  pull.lineComment('tern', { path: 'b.ts', line: null, body: 'Split this file.' });
+  await app.openPull(github, pull);
+  await page.getByRole('button', { name: 'Show b.ts in the diff' }).tap();
+  await expect(line(page, 'Added line 1')).toContainText('const second = 2;');
+});
+
+test('an outdated thread opens its file in the diff', async ({ app, page, github }) => {
+  const pull = github.pull({ files: TWO_FILES });
+  pull.lineComment('tern', { path: 'b.ts', line: 1, body: 'Why two?' });
+  pull.push({ 'b.ts': 'const third = 3;\n' });
+  await app.openPull(github, pull);
+  await page.getByRole('button', { name: 'b.ts:1, Outdated' }).tap();
+  await expect(line(page, 'Added line 1')).toContainText('const third = 3;');
+});

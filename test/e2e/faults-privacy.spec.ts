@@ -107,7 +107,7 @@ test('fault 10: deleting leaves nothing behind, even with requests in flight', a
   const everything = async () => JSON.stringify([await app.storage(), await app.keychain()]);
 
   await tab(page, 'Settings').tap();
-  await button(page, github.seed().host.displayName).tap();
+  await row(page, github.seed().host.displayName).tap();
   await button(page, 'Delete').tap();
   await button(sheet(page), 'Delete').tap();
   wakeGitHub();

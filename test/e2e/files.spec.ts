@@ -61,7 +61,7 @@ async function expandContext({ app, page }, host) {
     files: { 'src/a b#1.ts': source(120, { 60: 'one();\ntwo();\nthree();', 72: 'last();' }) },
   });
   await app.openPull(host, pull, 'Files');
-  await button(page, 'Show 5 hidden lines').tap();
+  await button(page, /^Show 5 hidden lines/).tap();
   await expect(line(page, 'Line 68')).toHaveText(/^\s*66\s+68\s+const value66 /);
   await button(page, 'To the end').tap();
   await expect(async () => {

@@ -5,7 +5,7 @@ const tokenField = (page) => page.getByLabel('Access token (optional)');
 
 async function editHost(page, fake) {
   await tab(page, 'Settings').tap();
-  await button(page, fake.seed().host.displayName).first().tap();
+  await row(page, fake.seed().host.displayName).first().tap();
 }
 
 test('acceptance 2: Test shows the login, and the saved host is in Settings', async ({
@@ -25,7 +25,7 @@ test('acceptance 2: Test shows the login, and the saved host is in Settings', as
   await button(page, 'Save').tap();
   await expect(row(page, 'First one')).toBeVisible();
   await tab(page, 'Settings').tap();
-  await expect(button(page, 'Work')).toContainText(github.login);
+  await expect(row(page, 'Work')).toContainText(github.login);
   expect(Object.values(await app.keychain())).toContain(github.token);
 });
 

@@ -33,7 +33,7 @@ test('Browse takes pasted links, hides writes, and remembers repositories', asyn
   await expect(action(page, 'Approve')).toBeHidden();
 
   await app.restart({ path: '/browse' });
-  await expect(button(page, 'infra/dns')).toBeVisible();
+  await expect(row(page, 'infra/dns')).toBeVisible();
   await textbox(page, 'Repository').fill(`${pull.webUrl}/files`);
   await textbox(page, 'Repository').press('Enter');
   await expect(page.getByRole('heading', { name: 'Pasted change' })).toBeVisible();

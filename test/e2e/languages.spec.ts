@@ -1,5 +1,5 @@
 import { LANGUAGE_NAMES } from '@/lib/i18n/languages';
-import { button, radio, row, shown, tab } from './support/find';
+import { radio, row, shown, tab } from './support/find';
 import { expect, test } from './support/fixtures';
 import { translator } from './tour/words';
 
@@ -23,7 +23,7 @@ test('a new language redraws the screens that are already open, and is kept', as
     ['fr', /\d\sh/],
   ] as const) {
     await tab(page, t('settings.title')).tap();
-    await button(page, t('settings.language')).tap();
+    await row(page, t('settings.language')).tap();
     await radio(page, LANGUAGE_NAMES[language]).tap();
     t = translator(language);
     await tab(page, t('inbox.title')).tap();

@@ -202,7 +202,7 @@ test('lines that the host would refuse or misplace take no comment', async ({ ap
   pull.review(github.login, 'commented', 'Looked once.');
   pull.push({ [PATH]: source(30, { ...EDITS, 25: 'later();' }) });
   await app.openPull(github, pull, 'Files');
-  await button(page, 'Show 6 lines above').tap();
+  await button(page, /^Show 6 lines above/).tap();
   await longPress(line(page, 'Line 2'));
   await expect(shown(page, /takes comments only on changed lines/)).toBeVisible();
 

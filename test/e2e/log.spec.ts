@@ -167,7 +167,7 @@ test('log 5: for a non-owner on a private repository, a failed job opens through
     await button(page, 'Open log').tap();
     await expect(page.getByText(NEEDS_PROXY)).toBeVisible();
     await button(page, 'Open Settings').tap();
-    await button(page, 'Log proxy for Gitea').tap();
+    await button(page, 'Log proxy for Gitea, Not set').tap();
 
     const tries = {
       '': 'Add the key after a #',

@@ -31,10 +31,10 @@ test('a filled version 1 store opens whole', async ({ app, page }) => {
   await button(page, 'Back').tap();
 
   await tab(page, 'Browse').tap();
-  await expect(button(page, 'harbor/dispatch')).toBeVisible();
+  await expect(row(page, 'harbor/dispatch')).toBeVisible();
   await tab(page, 'Settings').tap();
   await expect(radio(page, 'Dark')).toBeChecked();
-  await expect(button(page, 'Language')).toContainText('English');
+  await expect(row(page, 'Language')).toContainText('English');
   await expect(shown(page, 'relay.example')).toBeVisible();
   await expect(shown(page, 'proxy.example')).toBeVisible();
 });

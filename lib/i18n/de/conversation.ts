@@ -8,7 +8,7 @@ export const conversation: Catalog<'de'>['conversation'] = {
   loading: 'Diskussion wird geladen',
   bot: 'Bot',
   outdated: 'Veraltet',
-  showInDiff: '{{place}} im Diff anzeigen',
+  showInDiff: '{{location}} im Diff anzeigen',
   reply: 'Antworten',
   replyTo: 'Antwort an {{login}}',
   writeReply: 'Antwort schreiben',

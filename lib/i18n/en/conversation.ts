@@ -6,7 +6,7 @@ export const conversation = {
   loading: 'Loading the conversation',
   bot: 'Bot',
   outdated: 'Outdated',
-  showInDiff: 'Show {{place}} in the diff',
+  showInDiff: 'Show {{location}} in the diff',
   reply: 'Reply',
   replyTo: 'Reply to {{login}}',
   writeReply: 'Write a reply',

@@ -8,7 +8,7 @@ export const conversation: Catalog<'es'>['conversation'] = {
   loading: 'Cargando la conversación',
   bot: 'Bot',
   outdated: 'Obsoleto',
-  showInDiff: 'Ver {{place}} en el diff',
+  showInDiff: 'Ver {{location}} en el diff',
   reply: 'Responder',
   replyTo: 'Responder a {{login}}',
   writeReply: 'Escribe una respuesta',

@@ -8,7 +8,7 @@ export const conversation: Catalog<'fr'>['conversation'] = {
   loading: 'Chargement de la discussion',
   bot: 'Bot',
   outdated: 'Obsolète',
-  showInDiff: 'Voir {{place}} dans le diff',
+  showInDiff: 'Voir {{location}} dans le diff',
   reply: 'Répondre',
   replyTo: 'Répondre à {{login}}',
   writeReply: 'Écrire une réponse',

@@ -8,7 +8,7 @@ export const conversation: Catalog<'zh'>['conversation'] = {
   loading: '正在加载对话',
   bot: '机器人',
   outdated: '已过时',
-  showInDiff: '在差异中查看 {{place}}',
+  showInDiff: '在差异中查看 {{location}}',
   reply: '回复',
   replyTo: '回复 {{login}}',
   writeReply: '输入回复',

@@ -14,7 +14,7 @@ export const shown = (scope: Scope, text: Name) => scope.getByText(text).filter(
 /** A tab's name starts with its title, and may go on with a count. */
 export const tab = (page: Page, title: string) => page.getByRole('tab', { name: new RegExp(`^${title}`) });
 
-/** A row of the Inbox or of Browse. */
+/** A list or settings row. Its accessible name is `title`, a comma, and its details. */
 export const row = (page: Page, title: string) => page.getByRole('button', { name: `${title}, ` });
 
 export const actionBar = (page: Page) => page.getByRole('toolbar', { name: 'Actions' });

@@ -44,12 +44,12 @@ async function tabs({ app, page, t, stop, tap, back, openTab, visitSheet, launch
 
   await openTab(t('settings.title'));
   await stop('settings', shown(page, t('settings.appearance')));
-  await visitSheet('relay', t('push.address'));
-  await visitSheet('log-proxy', t('log.proxy.forHost', { host: 'Codeberg' }));
+  await visitSheet('relay', `${t('push.address')}, ${t('push.notSet')}`);
+  await visitSheet('log-proxy', `${t('log.proxy.forHost', { host: 'Codeberg' })}, ${t('log.proxy.notSet')}`);
   await visitSheet('log-proxy-setup', t('log.setup.open'));
-  await visitSheet('language', t('settings.language'));
+  await visitSheet('language', new RegExp(`^${t('settings.language')}, `));
   await visitSheet('delete-all', t('settings.deleteAll'));
-  await tap('Homelab');
+  await tap(/^Homelab, /);
   await tap(t('common.test'));
   await stop('host', shown(page, t('hosts.signedIn', { login: 'ibis' })));
   await visitSheet('host-delete', t('hosts.delete'));

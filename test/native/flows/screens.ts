@@ -141,7 +141,7 @@ describe('every screen and sheet', () => {
     });
     await openPull(fake, pull);
     await tap(/^Files/, 'tab');
-    await tap('Show 9 lines above');
+    await tap(/^Show 9 lines above/);
     await labelled('Line 1: step(1);');
     await tap(/view options/);
     await tap('Wrap long lines', 'switch');
@@ -193,7 +193,7 @@ describe('every screen and sheet', () => {
     await tap('Setup steps');
     await dismissSheet();
     await tap('Open Settings');
-    await tap('Log proxy for Forgejo');
+    await tap('Log proxy for Forgejo, Not set');
     await type('Proxy address', 'http://proxy.example.test#proxy-key');
     await tap('Save');
     await see('Use https://. Plain HTTP works only on a private network.');
@@ -207,14 +207,14 @@ describe('every screen and sheet', () => {
     await launch(addFakeHost('github'));
     internet.elsewhere.mockResolvedValue({ status: 204 });
     await tap('Settings', 'tab');
-    await tap('Push notifications', 'switch');
+    await tap('Push notifications, Not registered', 'switch');
     await type('Relay address', 'https://relay.example.test#relay-key');
     await tap('Save');
     await see(/^Registered/);
-    await tap('Language');
+    await tap('Language, System');
     await tap('Deutsch', 'radio');
     await see('Einstellungen');
-    await tap('Sprache');
+    await tap('Sprache, Deutsch');
     await tap('English', 'radio');
     await tap('Delete all data');
     await see('Delete all data?');
