@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { reviewersVerdict } from '@/lib/model/review';
+import { myReviewOf, reviewersVerdict } from '@/lib/model/review';
 import { fakeClient } from './fake-client';
 
 const OUTSIDER = 'magpie';
@@ -47,6 +47,28 @@ describe('a verdict', () => {
     seeded.review(OUTSIDER, 'approved');
     await clientWith(null).listReviews(ref);
     expect(countPermissionLookups(fake)).toBe(0);
+  });
+});
+
+describe('the last reviewed commit', () => {
+  const LINE_COMMENT = { path: 'src/retry.ts', line: 4, body: 'Why five?' };
+
+  async function getLastReviewedCommit({ fake, client, ref }) {
+    return myReviewOf(await client.getPull(ref), await client.listReviews(ref), fake.login).lastCommitId;
+  }
+
+  it('is set by a new line comment', async () => {
+    const { fake, client, seeded, ref } = createPull();
+    seeded.lineComment(fake.login, LINE_COMMENT);
+    expect(await getLastReviewedCommit({ fake, client, ref })).toBe(seeded.headSha);
+  });
+
+  it('is not changed by a reply after a push', async () => {
+    const { fake, client, seeded, ref } = createPull();
+    const { commitId: expectedCommitId } = seeded.review(fake.login, 'commented', 'First pass');
+    seeded.push({ 'late.txt': 'late\n' });
+    seeded.reply(seeded.lineComment('tern', LINE_COMMENT), fake.login, 'Agreed');
+    expect(await getLastReviewedCommit({ fake, client, ref })).toBe(expectedCommitId);
   });
 });
 
