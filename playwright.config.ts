@@ -6,7 +6,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/global-setup.ts',
   fullyParallel: true,
-  workers: availableParallelism(),
+  // The extra worker uses the CPU while another one waits for a timer or a server.
+  workers: availableParallelism() + 1,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -16,6 +17,8 @@ export default defineConfig({
     ...PHONE,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
+    // A tap during a sheet's opening animation can land on the neighbouring control.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: findChromium() },
   },
 });

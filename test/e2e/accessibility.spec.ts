@@ -28,8 +28,6 @@ const SCREENSHOT_DIR = process.env.SCREENSHOT_DIR;
 
 const t = translator('en');
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function expectAccessibleScreen({ app, page }, screenName: string) {
   await expectSoundLayout(page, 'en', screenName);
   expect.soft(await findAxeViolations(page), screenName).toEqual([]);
@@ -40,13 +38,13 @@ async function expectAccessibleScreen({ app, page }, screenName: string) {
 }
 
 for (const [leg, walk] of LEGS) {
-  test(`axe finds no serious fault in either theme: ${leg}`, async ({ app, page, startFake }) => {
+  test(`axe finds no serious violation in either theme: ${leg}`, async ({ app, page, startFake }) => {
     const checkScreen = (screenName: string) => expectAccessibleScreen({ app, page }, screenName);
     await walk(createGuide({ app, page, startFake }, 'en', checkScreen));
   });
 }
 
-test('axe finds no serious fault in either theme: storage error', async ({ app, page }) => {
+test('axe finds no serious violation in either theme: storage error', async ({ app, page }) => {
   await page.addInitScript(() => {
     localStorage.setItem('settings/theme', '');
     Storage.prototype.key = () => {
@@ -59,7 +57,7 @@ test('axe finds no serious fault in either theme: storage error', async ({ app, 
   await expectAccessibleScreen({ app, page }, 'storage-error');
 });
 
-test('axe finds no serious fault in either theme: crash', async ({ app, page, github, problems }) => {
+test('axe finds no serious violation in either theme: crash', async ({ app, page, github, problems }) => {
   github.pull({ title: 'Cached row' });
   await app.launch([github]);
   await expect(row(page, 'Cached row')).toBeVisible();

@@ -5,5 +5,5 @@ export default defineConfig({
   ...base,
   testDir: '.',
   globalSetup: '../e2e/support/global-setup.ts',
-  use: { ...base.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: { ...base.use, deviceScaleFactor: 2 },
 });
