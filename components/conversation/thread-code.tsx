@@ -35,7 +35,7 @@ function formatLocation(path: string, range: LineRange | null): string {
   return range.start ? `${path}:${range.start.line}–${range.line}` : `${path}:${range.line}`;
 }
 
-/** The commented path and code. A tap opens those lines in the diff, or else the top of their file. */
+/** The commented path and code. A tap opens those lines in the diff, or else their file. */
 export function ThreadCode({ pull, thread, onOpen }: Props) {
   const { t } = useTranslation();
   const needsFiles = thread.outdated === null;

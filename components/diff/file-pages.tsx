@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { openInBrowser } from '@/components/ui/failure';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
-import type { FileDiff, DiffTarget } from '@/lib/model/diff';
+import type { DiffTarget, FileDiff } from '@/lib/model/diff';
 import type { PullRequest } from '@/lib/model/pull';
 import { diffSplitSetting, diffWrapSetting } from '@/lib/storage/diff-settings';
 import { readLastFile, saveLastFile } from '@/lib/storage/viewed';

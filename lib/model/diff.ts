@@ -37,5 +37,5 @@ export const lineRangeSchema = linePointSchema.extend({
 });
 export type LineRange = z.infer<typeof lineRangeSchema>;
 
-/** A position to open in the diff: a line range, or the top of a file. */
+/** A position to open in the diff: a line range, or a whole file. */
 export type DiffTarget = LineRange | { path: string };
