@@ -3,7 +3,7 @@ import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createServer as createTlsServer } from 'node:https';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { ConnectionLost } from './broken-replies';
 
 const CORS = { 'access-control-allow-origin': '*', 'access-control-expose-headers': '*' };
@@ -46,6 +46,13 @@ export async function listen(
   // On a busy machine, closing an idle socket races with the next request on it.
   server.keepAliveTimeout = 0;
 
+  // `server.closeAllConnections` misses sockets in a TLS handshake, which then block `server.close`.
+  const openSockets = new Set<Socket>();
+  server.on('connection', (socket: Socket) => {
+    openSockets.add(socket);
+    socket.once('close', () => openSockets.delete(socket));
+  });
+
   async function start() {
     if (!server.listening) await once(server.listen(port, address), 'listening');
     port = (server.address() as AddressInfo).port;
@@ -53,7 +60,7 @@ export async function listen(
 
   async function stop() {
     const closed = new Promise((resolve) => server.close(resolve));
-    server.closeAllConnections();
+    for (const socket of openSockets) socket.destroy();
     await closed;
   }
 
